@@ -1,0 +1,125 @@
+import {z} from 'zod';
+
+import {type Entry, ENTRY_KINDS, ENTRY_STATUSES, ERUPTION_TYPES} from './entry';
+import {geyserIdSchema, uuidSchema} from './ids';
+import {SECOND} from './time';
+
+const HEX_ID_LENGTH = 32;
+const integers = z.array(z.int());
+
+const columnsShape = {
+  /** Seconds after the entry before. The first counts from 1970. */
+  timeStep: integers,
+  /** Places in `geyserIds` and `authors`. */
+  geyser: integers,
+  author: integers,
+  traits: integers,
+  uncertaintyMin: integers,
+  /** 0 for none. */
+  durationSec: integers,
+  /** Empty for none. */
+  text: z.array(z.string()),
+  /** Joined by line feeds, which a link cannot contain. */
+  attachments: z.array(z.string()),
+  confirmCount: integers,
+  flagCount: integers,
+  /** `rev` less 1. */
+  edits: integers,
+  /** Seconds from `time` to `createdAt`, and from `createdAt` to `updatedAt`. */
+  createdAfter: integers,
+  updatedAfter: integers,
+};
+const COLUMNS = Object.keys(columnsShape) as (keyof typeof columnsShape)[];
+
+const isPlaceIn = (list: unknown[]) => (place: number) =>
+  place >= 0 && place < list.length;
+
+/** Entries as columns, which compress to less than half the size of rows. */
+export const packedEntriesSchema = z
+  .object({
+    /** Every id as 32 hex digits, end to end. */
+    ids: z.string().regex(/^[0-9a-f]*$/),
+    geyserIds: z.array(geyserIdSchema),
+    authors: z.array(z.tuple([uuidSchema.nullable(), z.string()])),
+    ...columnsShape,
+  })
+  .refine(
+    packed =>
+      COLUMNS.every(
+        column => packed[column].length * HEX_ID_LENGTH === packed.ids.length,
+      ) &&
+      packed.geyser.every(isPlaceIn(packed.geyserIds)) &&
+      packed.author.every(isPlaceIn(packed.authors)),
+  );
+export type PackedEntries = z.output<typeof packedEntriesSchema>;
+
+export type Traits = Pick<Entry, 'kind' | 'type' | 'status'>;
+
+/** Kind in bit 0, type in bits 1-3 and status in bits 4-5. */
+export function packTraits({kind, type, status}: Traits): number {
+  const typeCode = type === null ? 0 : ERUPTION_TYPES.indexOf(type) + 1;
+  return (
+    ENTRY_KINDS.indexOf(kind) |
+    (typeCode << 1) |
+    (ENTRY_STATUSES.indexOf(status) << 4)
+  );
+}
+
+export const kindOf = (traits: number): Traits['kind'] =>
+  ENTRY_KINDS[traits & 1];
+export const typeOf = (traits: number): Traits['type'] =>
+  ERUPTION_TYPES[((traits >> 1) & 7) - 1] ?? null;
+export const statusOf = (traits: number): Traits['status'] =>
+  ENTRY_STATUSES[traits >> 4];
+
+export const uuidToHex = (uuid: string): string => uuid.replaceAll('-', '');
+
+export const hexToUuid = (hex: string): string =>
+  `${hex.slice(0, 8)}-${hex.slice(8, 12)}-${hex.slice(12, 16)}-${hex.slice(16, 20)}-${hex.slice(20)}`;
+
+export const hexIdAt = (packed: PackedEntries, index: number): string =>
+  packed.ids.slice(index * HEX_ID_LENGTH, (index + 1) * HEX_ID_LENGTH);
+
+/** Gives each distinct key the next place in `values`. */
+function dictionary<Value>() {
+  const places = new Map<string, number>();
+  const values: Value[] = [];
+  const placeOf = (key: string, value: Value): number => {
+    let place = places.get(key);
+    if (place === undefined) {
+      place = values.push(value) - 1;
+      places.set(key, place);
+    }
+    return place;
+  };
+  return {values, placeOf};
+}
+
+export function packEntries(entries: readonly Entry[]): PackedEntries {
+  const geysers = dictionary<string>();
+  const authors = dictionary<[string | null, string]>();
+  return {
+    ids: uuidToHex(entries.map(entry => entry.id).join('')),
+    geyserIds: geysers.values,
+    authors: authors.values,
+    timeStep: entries.map(
+      (entry, index) => (entry.time - (entries[index - 1]?.time ?? 0)) / SECOND,
+    ),
+    geyser: entries.map(({geyserId}) => geysers.placeOf(geyserId, geyserId)),
+    author: entries.map(({authorId, authorName}) =>
+      authors.placeOf(authorId ?? ` ${authorName}`, [authorId, authorName]),
+    ),
+    traits: entries.map(packTraits),
+    uncertaintyMin: entries.map(entry => entry.uncertaintyMin),
+    durationSec: entries.map(entry => entry.durationSec ?? 0),
+    text: entries.map(entry => entry.text ?? ''),
+    attachments: entries.map(entry => entry.attachments.join('\n')),
+    confirmCount: entries.map(entry => entry.confirmCount),
+    flagCount: entries.map(entry => entry.flagCount),
+    edits: entries.map(entry => entry.rev - 1),
+    createdAfter: entries.map(entry => (entry.createdAt - entry.time) / SECOND),
+    updatedAfter: entries.map(
+      entry => (entry.updatedAt - entry.createdAt) / SECOND,
+    ),
+  };
+}
