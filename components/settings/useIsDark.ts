@@ -1,0 +1,3 @@
+export function useIsDark(): boolean {
+  return false;
+}
