@@ -1,0 +1,63 @@
+import {type ReactElement, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Button, Dialog, Portal} from 'react-native-paper';
+
+import {clockOfMinute, minuteOfClock} from '../../rules/pickedTime';
+import type {ClockInput, DayInput} from './DateTimeDialogValue';
+import {DateTimeDialogWheel} from './DateTimeDialogWheel';
+
+type Props = (DayInput | ClockInput) & {
+  visible: boolean;
+  title: string;
+  /** Called on Cancel, and after `onPick`. */
+  onDismiss(): void;
+};
+
+function OpenDialog(props: Props): ReactElement {
+  const {t} = useTranslation();
+  const [value, setValue] = useState(
+    props.mode === 'date' ? props.value : clockOfMinute(props.value),
+  );
+  const {min, max} =
+    props.mode === 'date' ? props : {min: undefined, max: undefined};
+  const isAllowed =
+    value !== '' && value >= (min ?? value) && value <= (max ?? value);
+
+  const confirm = (): void => {
+    if (props.mode === 'date') {
+      props.onPick(value);
+    } else {
+      props.onPick(minuteOfClock(value));
+    }
+    props.onDismiss();
+  };
+
+  return (
+    <Portal>
+      <Dialog visible onDismiss={props.onDismiss}>
+        <Dialog.Title>{props.title}</Dialog.Title>
+        <Dialog.Content>
+          <DateTimeDialogWheel
+            mode={props.mode}
+            label={props.title}
+            value={value}
+            min={min}
+            max={max}
+            onChange={setValue}
+          />
+        </Dialog.Content>
+        <Dialog.Actions>
+          <Button onPress={props.onDismiss}>{t('logging.cancel')}</Button>
+          <Button disabled={!isAllowed} onPress={confirm}>
+            {t('logging.ok')}
+          </Button>
+        </Dialog.Actions>
+      </Dialog>
+    </Portal>
+  );
+}
+
+/** Picks a day or a clock time. It starts from `value` each time that it opens. */
+export function DateTimeDialog(props: Props): ReactElement | null {
+  return props.visible ? <OpenDialog {...props} /> : null;
+}

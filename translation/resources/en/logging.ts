@@ -1,0 +1,4 @@
+export const logging = {
+  cancel: 'Cancel',
+  ok: 'OK',
+};
