@@ -1,0 +1,2 @@
+/** Every imported SVG file renders as this host component. */
+module.exports = 'SvgFile';
