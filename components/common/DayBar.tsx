@@ -1,0 +1,91 @@
+import {type ReactElement, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+
+import type {ParkDay} from '../../models/time';
+import {addDays, isPhoneOnParkTime, startOfDay} from '../../rules/parkTime';
+import {sizes, space} from '../../stylesheets';
+import {Button, IconButton} from './Button';
+import {formatDay, nameDay} from './formatTime';
+import {Icon} from './Icon';
+import {Text} from './Text';
+import {Touchable} from './Touchable';
+import {useToday} from './useNow';
+
+export interface DayChoice {
+  day: ParkDay;
+  today: ParkDay;
+  choose(day: ParkDay): void;
+}
+
+/** A chosen day. While that is today, it follows the calendar past midnight. */
+export function useDayChoice(): DayChoice {
+  const today = useToday();
+  const [otherDay, setOtherDay] = useState<ParkDay | null>(null);
+  return {
+    day: otherDay ?? today,
+    today,
+    choose: day => setOtherDay(day === today ? null : day),
+  };
+}
+
+interface DayBarProps extends DayChoice {
+  /** The latest day that can be chosen. Today if left out. */
+  lastDay?: ParkDay;
+}
+
+export function DayBar({
+  day,
+  today,
+  choose,
+  lastDay = today,
+}: DayBarProps): ReactElement {
+  const {t} = useTranslation();
+  const name = nameDay(day, today, 'short');
+  const date = formatDay(day, 'full');
+  return (
+    <View style={styles.bar}>
+      <Touchable
+        aria-label={t('common.day.chosen', {day: `${name}, ${date}`})}
+        style={styles.day}>
+        <View style={styles.name}>
+          <Text variant="title" role="none" style={styles.shrink}>
+            {name}
+          </Text>
+          <Icon name="menu-down" tone="accent" size={24} />
+        </View>
+        <Text variant="detail">
+          {isPhoneOnParkTime(startOfDay(day))
+            ? date
+            : `${date} · ${t('common.parkTime')}`}
+        </Text>
+      </Touchable>
+      {day !== today && (
+        <Button
+          kind="plain"
+          label={t('common.day.today')}
+          aria-label={t('common.day.backToToday')}
+          onPress={() => choose(today)}
+        />
+      )}
+      <IconButton
+        icon="chevron-left"
+        label={t('common.day.previous')}
+        onPress={() => choose(addDays(day, -1))}
+      />
+      <IconButton
+        icon="chevron-right"
+        label={t('common.day.next')}
+        disabled={day >= lastDay}
+        onPress={() => choose(addDays(day, 1))}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {flexDirection: 'row', alignItems: 'center', padding: space.sm},
+  day: {flex: 1, paddingHorizontal: space.sm, borderRadius: sizes.radius},
+  name: {flexDirection: 'row', alignItems: 'center'},
+  shrink: {flexShrink: 1},
+});

@@ -1,0 +1,6 @@
+import {useNavigation} from '@react-navigation/native';
+
+import type {AppNavigation} from './routes';
+
+export const useAppNavigation = (): AppNavigation =>
+  useNavigation<AppNavigation>();

@@ -1,0 +1,7 @@
+import {common} from './common';
+import {problems} from './problems';
+
+export const en = {
+  common,
+  problems,
+};
