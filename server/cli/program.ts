@@ -1,0 +1,17 @@
+import {Command} from 'commander';
+
+import {description, version} from '../../package.json';
+import {DEFAULT_DATA_DIR} from './withStore';
+
+export function createProgram(): Command {
+  const program = new Command('geyser')
+    .description(description)
+    .version(version)
+    .option(
+      '--data <dir>',
+      `folder of the embedded database (default: ${DEFAULT_DATA_DIR}); DATABASE_URL switches to PostgreSQL`,
+    )
+    .configureHelp({showGlobalOptions: true})
+    .showHelpAfterError('Add --help for usage.');
+  return program;
+}
