@@ -1,4 +1,4 @@
-const ES_MODULES = 'd3-|internmap|standard-navigation';
+const ES_MODULES = 'd3-|internmap';
 
 const shared = {
   modulePathIgnorePatterns: ['<rootDir>/dist/'],
@@ -10,7 +10,7 @@ const node = {
   displayName: 'node',
   testMatch: ['<rootDir>/__tests__/**/*.test.ts'],
   transform: {
-    '\\.[jt]s$': [
+    '\\.m?[jt]s$': [
       'babel-jest',
       {
         configFile: false,
@@ -36,6 +36,7 @@ function phone(platform) {
       '\\.svg$': '<rootDir>/__tests__/support/jest/svg.js',
     },
     setupFiles: ['<rootDir>/__tests__/support/jest/deviceMocks.js'],
+    transform: {'\\.mjs$': preset.transform['\\.[jt]sx?$']},
     transformIgnorePatterns: preset.transformIgnorePatterns.map(pattern =>
       pattern.replace('(?!(', `(?!(${ES_MODULES}|@notifee|`),
     ),
