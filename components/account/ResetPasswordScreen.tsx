@@ -1,6 +1,112 @@
-import type {ReactElement} from 'react';
-import {View} from 'react-native';
+import {type ReactElement, useRef, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import type {TextInput} from 'react-native';
 
-export function ResetPasswordScreen(): ReactElement {
-  return <View />;
+import {Button} from '../common/Button';
+import {FormPage} from '../common/FormPage';
+import {Text} from '../common/Text';
+import {useServices} from '../common/useServices';
+import type {StackProps} from '../navigation/routes';
+import {CodeField, EmailField, PasswordField} from './AccountFields';
+import {CodeHelp} from './CodeHelp';
+import {useAccountForm} from './useAccountForm';
+import {useSignInReturn} from './useSignInReturn';
+
+interface AddressStepProps {
+  email: string;
+  onSent(email: string): void;
+}
+
+function AddressStep({email, onSent}: AddressStepProps): ReactElement {
+  const {t} = useTranslation();
+  const {account} = useServices();
+  const form = useAccountForm({email}, async values => {
+    await account.requestReset(values.email);
+    onSent(values.email.trim());
+  });
+  return (
+    <FormPage
+      error={form.action.error}
+      footer={
+        <Button
+          label={t('account.reset.request')}
+          busy={form.action.busy}
+          onPress={form.submit}
+        />
+      }>
+      <Text>{t('account.reset.intro')}</Text>
+      <EmailField
+        {...form.bind('email')}
+        enterKeyHint="send"
+        onSubmitEditing={form.submit}
+      />
+    </FormPage>
+  );
+}
+
+interface PasswordStepProps {
+  email: string;
+  onBack(): void;
+}
+
+function PasswordStep({email, onBack}: PasswordStepProps): ReactElement {
+  const {t} = useTranslation();
+  const {account} = useServices();
+  const finish = useSignInReturn();
+  const passwordRef = useRef<TextInput>(null);
+  const form = useAccountForm({code: '', password: ''}, async values => {
+    await account.resetPassword({email, ...values});
+    finish();
+  });
+  return (
+    <FormPage
+      error={form.action.error}
+      footer={
+        <Button
+          label={t('account.reset.submit')}
+          busy={form.action.busy}
+          onPress={form.submit}
+        />
+      }>
+      <Text>{t('account.reset.codeIntro', {email})}</Text>
+      <CodeField
+        {...form.bind('code')}
+        submitBehavior="submit"
+        onSubmitEditing={() => passwordRef.current?.focus()}
+      />
+      <PasswordField
+        {...form.bind('password')}
+        isNew
+        label={t('account.fields.newPassword')}
+        ref={passwordRef}
+        onSubmitEditing={form.submit}
+      />
+      <CodeHelp resend={() => account.requestReset(email)} />
+      <Button
+        kind="plain"
+        label={t('account.reset.otherEmail')}
+        onPress={onBack}
+      />
+    </FormPage>
+  );
+}
+
+export function ResetPasswordScreen({
+  route,
+}: StackProps<'ResetPassword'>): ReactElement {
+  const [{email, isSent}, setStep] = useState({
+    email: route.params?.email ?? '',
+    isSent: false,
+  });
+  return isSent ? (
+    <PasswordStep
+      email={email}
+      onBack={() => setStep({email, isSent: false})}
+    />
+  ) : (
+    <AddressStep
+      email={email}
+      onSent={sentTo => setStep({email: sentTo, isSent: true})}
+    />
+  );
 }

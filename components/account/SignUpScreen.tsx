@@ -1,6 +1,65 @@
-import type {ReactElement} from 'react';
-import {View} from 'react-native';
+import {type ReactElement, useRef} from 'react';
+import {useTranslation} from 'react-i18next';
+import type {TextInput} from 'react-native';
 
-export function SignUpScreen(): ReactElement {
-  return <View />;
+import {Button} from '../common/Button';
+import {Field} from '../common/Field';
+import {FormPage} from '../common/FormPage';
+import {Text} from '../common/Text';
+import {useServices} from '../common/useServices';
+import type {StackProps} from '../navigation/routes';
+import {EmailField, PasswordField} from './AccountFields';
+import {useAccountForm} from './useAccountForm';
+
+export function SignUpScreen({navigation}: StackProps<'SignUp'>): ReactElement {
+  const {t} = useTranslation();
+  const {account} = useServices();
+  const emailRef = useRef<TextInput>(null);
+  const passwordRef = useRef<TextInput>(null);
+  const form = useAccountForm(
+    {fullName: '', email: '', password: ''},
+    async values => {
+      await account.signUp(values);
+      navigation.navigate('VerifyEmail', {email: values.email.trim()});
+    },
+  );
+
+  return (
+    <FormPage
+      error={form.action.error}
+      footer={
+        <Button
+          label={t('account.signUp.submit')}
+          busy={form.action.busy}
+          onPress={form.submit}
+        />
+      }>
+      <Text>{t('account.signUp.intro')}</Text>
+      <Field
+        {...form.bind('fullName')}
+        label={t('account.fields.fullName')}
+        hint={t('account.fields.fullNameHint')}
+        autoComplete="name"
+        autoCapitalize="words"
+        autoCorrect={false}
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => emailRef.current?.focus()}
+      />
+      <EmailField
+        {...form.bind('email')}
+        ref={emailRef}
+        hint={t('account.fields.emailHint')}
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => passwordRef.current?.focus()}
+      />
+      <PasswordField
+        {...form.bind('password')}
+        isNew
+        ref={passwordRef}
+        onSubmitEditing={form.submit}
+      />
+    </FormPage>
+  );
 }

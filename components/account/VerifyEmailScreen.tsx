@@ -1,6 +1,41 @@
 import type {ReactElement} from 'react';
-import {View} from 'react-native';
+import {useTranslation} from 'react-i18next';
 
-export function VerifyEmailScreen(): ReactElement {
-  return <View />;
+import {Button} from '../common/Button';
+import {FormPage} from '../common/FormPage';
+import {Text} from '../common/Text';
+import {useServices} from '../common/useServices';
+import type {StackProps} from '../navigation/routes';
+import {CodeField} from './AccountFields';
+import {CodeHelp} from './CodeHelp';
+import {useAccountForm} from './useAccountForm';
+import {useSignInReturn} from './useSignInReturn';
+
+export function VerifyEmailScreen({
+  route,
+}: StackProps<'VerifyEmail'>): ReactElement {
+  const {email} = route.params;
+  const {t} = useTranslation();
+  const {account} = useServices();
+  const finish = useSignInReturn();
+  const form = useAccountForm({code: ''}, async ({code}) => {
+    await account.verify({email, code});
+    finish();
+  });
+
+  return (
+    <FormPage
+      error={form.action.error}
+      footer={
+        <Button
+          label={t('account.code.verify')}
+          busy={form.action.busy}
+          onPress={form.submit}
+        />
+      }>
+      <Text>{t('account.code.verifyIntro', {email})}</Text>
+      <CodeField {...form.bind('code')} onSubmitEditing={form.submit} />
+      <CodeHelp resend={() => account.resendCode(email)} />
+    </FormPage>
+  );
 }

@@ -1,0 +1,98 @@
+export const account = {
+  fields: {
+    fullName: 'Full name',
+    fullNameHint: 'Your real name is public: it stands on all that you post.',
+    email: 'Email',
+    emailHint: 'Private. It is only for signing in.',
+    password: 'Password',
+    newPassword: 'New password',
+    passwordHint: 'At least 8 characters.',
+    showPassword: 'Show password',
+    hidePassword: 'Hide password',
+    code: '8-digit code',
+  },
+  signIn: {
+    intro:
+      'Sign in to log eruptions, comment and confirm. After that, logging works without signal.',
+    submit: 'Sign in',
+    forgot: 'Forgot your password?',
+    signUp: 'Create an account',
+    demo: 'This is a demo server with a ready account.',
+    useDemo: 'Use the demo account',
+    done: 'Signed in as {{name}}',
+  },
+  signUp: {
+    intro: 'An account is free. We will email you a code to confirm it.',
+    submit: 'Create account',
+  },
+  code: {
+    verifyIntro: 'Enter the code that we sent to {{email}}.',
+    verify: 'Confirm email',
+    help: 'No email? Look in your spam folder, or ask for a new code.',
+    demoHelp:
+      'A server without a mail service saves each message under mail/ in its data folder.',
+    resend: 'Send a new code',
+    resent: 'A new code is on its way.',
+  },
+  reset: {
+    intro: 'We will email you a code with which to choose a new password.',
+    request: 'Send code',
+    codeIntro: 'If {{email}} has an account, a code is on its way to it.',
+    submit: 'Set password and sign in',
+    otherEmail: 'Use another address',
+  },
+  visitor: {
+    title: 'You are not signed in',
+    text: 'You can read everything without an account. To log eruptions, comment and confirm, you need a free one.',
+  },
+  expired: {
+    text: 'Your sign-in has expired. What you log is kept, and uploads once you sign in.',
+    action: 'Sign in again',
+  },
+  profile: {
+    name: 'Name (public)',
+    email: 'Email (private)',
+    myEntries: 'My entries',
+    myEntriesHint: 'Your eruptions and notes',
+    changePassword: 'Change password',
+    changePasswordHint: 'With a code sent to your email',
+  },
+  signOut: {
+    action: 'Sign out',
+    title: 'Sign out?',
+    text: 'You will need a connection to sign in again, and cannot log until you do.',
+    unsent_one:
+      '1 item has not been uploaded. It stays on this phone, and is sent only when you sign in here again.',
+    unsent_other:
+      '{{count}} items have not been uploaded. They stay on this phone, and are sent only when you sign in here again.',
+    done: 'Signed out',
+  },
+  deletion: {
+    action: 'Delete account',
+    title: 'Delete your account?',
+    text: 'This erases your name, email, entries, comments, confirmations and flags from the server, and from other phones when they next sync. It cannot be undone.',
+    unsent_one: '1 item that has not been uploaded is erased too.',
+    unsent_other: '{{count}} items that have not been uploaded are erased too.',
+    word: 'DELETE',
+    typeWord: 'Type {{word}} to confirm',
+    confirm: 'Delete for good',
+    offline: 'Connection needed: the account is deleted on the server.',
+    expired: 'Sign in again before you delete your account.',
+    done: 'Your account has been deleted.',
+  },
+  entries: {
+    empty: 'No entries yet',
+    emptyHint: 'The eruptions and notes that you log are listed here.',
+    log: 'Log an entry',
+    noneStored: 'None on this phone',
+    storedOnly:
+      'Showing only the entries on this phone. The full list needs a connection.',
+    notStored: 'Not on this phone',
+    openFailed: 'This entry is not on this phone. Connect to download its day.',
+    timesInPark: 'Times are park time.',
+    confirmations_one: '1 confirmation',
+    confirmations_other: '{{count}} confirmations',
+    total_one: '1 entry',
+    total_other: '{{count}} entries',
+  },
+};
