@@ -30,6 +30,7 @@ export const problems = {
   entry_hidden: 'A curator has hidden this entry.',
   entry_changed: 'This entry was changed on another device.',
   id_taken: 'Something else already has this id.',
+  already_sent: 'This has already been sent.',
   name_required: 'Enter your full, real name.',
   name_too_long: 'Use at most 100 characters.',
   email_invalid: 'Enter an email address such as name@example.com.',

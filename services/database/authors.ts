@@ -1,0 +1,24 @@
+import {hexToUuid, uuidToHex} from '../../models/packedEntries';
+import type {Sql} from './sql';
+
+export const authorIdFromHex = (hex: string): string | null =>
+  hex ? hexToUuid(hex) : null;
+
+export async function authorKeysOf(
+  sql: Sql,
+  authors: readonly (readonly [id: string | null, name: string])[],
+): Promise<number[]> {
+  const list = JSON.stringify(
+    authors.map(([id, name]) => [uuidToHex(id ?? ''), name]),
+  );
+  await sql.run(
+    `INSERT OR IGNORE INTO authors (id, name)
+    SELECT unhex(value ->> 0), value ->> 1 FROM json_each(?)`,
+    list,
+  );
+  return sql.list(
+    `SELECT json_group_array(a.key ORDER BY j.key) FROM json_each(?) j
+    CROSS JOIN authors a ON a.id = unhex(j.value ->> 0) AND a.name = j.value ->> 1`,
+    list,
+  );
+}

@@ -1,0 +1,70 @@
+import type {User} from '../../models/account';
+import {FOREVER, type Instant} from '../../models/time';
+import {entryIdOf} from '../../models/writes';
+import {mergeReports} from '../../rules/eruptions';
+import {PROTECTED_ERUPTIONS, type Protections} from '../../rules/storage';
+import {mirroredWithIds} from '../database/entryQueries';
+import {readFavourites} from '../database/favourites';
+import {readAllWrites} from '../database/outbox';
+import type {Sql} from '../database/sql';
+import {type Overlay, readOverlay} from '../log/overlay';
+import {readReports} from '../log/views';
+
+/** Every account's writes count, failed ones too. */
+async function readUploadTimes(sql: Sql): Promise<Instant[][]> {
+  const writes = (await readAllWrites(sql)).map(({write}) => write);
+  const mirrored = await mirroredWithIds(
+    sql,
+    writes.flatMap(write => entryIdOf(write) ?? []),
+  );
+  const timeOf = new Map<string | null, Instant>(
+    mirrored.map(({id, time}) => [id, time]),
+  );
+  return writes.map(write => {
+    const hasTime = write.op === 'create' || write.op === 'edit';
+    if (write.op === 'create' && !timeOf.has(write.body.id)) {
+      timeOf.set(write.body.id, write.body.time);
+    }
+    return [
+      timeOf.get(entryIdOf(write)) ?? [],
+      hasTime ? write.body.time : [],
+    ].flat();
+  });
+}
+
+async function readLastEruptionTimes(
+  sql: Sql,
+  overlay: Overlay,
+  geyserId: string,
+): Promise<Instant[]> {
+  const span = {from: -FOREVER, to: FOREVER};
+  // Any number of reports can make one eruption, so read until an earlier eruption shows.
+  for (let limit = 4 * PROTECTED_ERUPTIONS; ; limit *= 4) {
+    const reports = await readReports(sql, overlay, {geyserId, span, limit});
+    const eruptions = mergeReports(reports);
+    if (reports.length < limit || eruptions.length > PROTECTED_ERUPTIONS + 1) {
+      const ids = new Set(
+        eruptions
+          .slice(-PROTECTED_ERUPTIONS)
+          .flatMap(({reportIds}) => reportIds),
+      );
+      return reports.filter(({id}) => ids.has(id)).map(({time}) => time);
+    }
+  }
+}
+
+export async function readProtections(
+  sql: Sql,
+  user: User | null,
+  now: Instant,
+): Promise<Protections> {
+  const overlay = await readOverlay(sql, user);
+  const favourites = new Map<string, Instant[]>();
+  for (const geyserId of await readFavourites(sql)) {
+    favourites.set(
+      geyserId,
+      await readLastEruptionTimes(sql, overlay, geyserId),
+    );
+  }
+  return {now, favourites, uploads: await readUploadTimes(sql)};
+}

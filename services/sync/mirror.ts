@@ -1,0 +1,113 @@
+import {hexIdAt} from '../../models/packedEntries';
+import type {PackedRows, RangeRequest} from '../../models/pages';
+import type {Instant} from '../../models/time';
+import {monthsIn} from '../../rules/storage';
+import {contains} from '../../rules/spans';
+import {eraseAccount} from '../database/accounts';
+import {storeComments} from '../database/comments';
+import {
+  removeEntries,
+  removeSpan,
+  storeEntries,
+  timesOf,
+} from '../database/entryStorage';
+import {
+  cutFromFact,
+  readAccountIds,
+  readFact,
+  writeFact,
+} from '../database/facts';
+import {readGeyserIds, storeGeysers} from '../database/geysers';
+import {Holdings} from '../database/holdings';
+import {storeParkPredictions} from '../database/parkPredictions';
+import {removeOrphanReactions, storeReactions} from '../database/reactions';
+import {removeSalvage} from '../database/salvage';
+import type {Transaction} from '../database/sql';
+
+async function storeChangedEntries(
+  tx: Transaction,
+  {entries, comments, reactions, deleted}: PackedRows,
+  answersUpload: boolean,
+): Promise<void> {
+  const times = timesOf(entries);
+  const changedIds = times.map((_time, index) => hexIdAt(entries, index));
+  const deletedIds = deleted.flatMap(({kind, id}) =>
+    kind === 'entry' ? id : [],
+  );
+  if (changedIds.length + deletedIds.length === 0) {
+    return;
+  }
+  const formerGeysers = await removeEntries(tx, [...changedIds, ...deletedIds]);
+  const holdings = await Holdings.read(tx);
+  const heldSpans = entries.geyserIds.map(id => holdings.of(id));
+  const accountIds = await readAccountIds(tx);
+  const isOwn = entries.authors.map(([id]) => accountIds.includes(id ?? ''));
+  const keeps = (index: number): boolean =>
+    heldSpans[entries.geyser[index]].some(span =>
+      contains(span, times[index]),
+    ) ||
+    // What a user has sent must not vanish because its day was never downloaded.
+    (isOwn[entries.author[index]] &&
+      (answersUpload || formerGeysers.has(changedIds[index])));
+
+  await storeEntries(tx, entries, keeps);
+  await storeComments(tx, comments);
+  await storeReactions(tx, reactions);
+  await removeOrphanReactions(tx);
+  await removeSalvage(tx, deletedIds);
+  tx.touch([...entries.geyserIds, ...formerGeysers.values()]);
+}
+
+/** Applies the rows of `/sync` or `/batch`, as far as they concern time that the phone holds. */
+export async function applyChanges(
+  tx: Transaction,
+  rows: PackedRows,
+  source: 'sync' | 'upload',
+): Promise<void> {
+  if (rows.geysers.length > 0) {
+    await storeGeysers(tx, rows.geysers);
+    tx.touch(rows.geysers.map(({id}) => id));
+  }
+  await storeChangedEntries(tx, rows, source === 'upload');
+  if (rows.predictions.length > 0) {
+    await storeParkPredictions(tx, rows.predictions);
+    tx.touch(rows.predictions.map(({geyserId}) => geyserId));
+  }
+  for (const {kind, id} of rows.deleted) {
+    if (kind === 'author') {
+      await eraseAccount(tx, id);
+    }
+  }
+}
+
+/** Makes a range of the mirror exactly what the server sent for it, and records it as held. */
+export async function applyRange(
+  tx: Transaction,
+  {only, except, ...span}: RangeRequest,
+  rows: PackedRows,
+  now: Instant,
+): Promise<void> {
+  const geyserIds =
+    only ?? (await readGeyserIds(tx)).filter(id => !except?.includes(id));
+  await removeSpan(tx, span, geyserIds);
+  await storeEntries(tx, rows.entries);
+  await storeComments(tx, rows.comments);
+  await storeReactions(tx, rows.reactions);
+  await removeOrphanReactions(tx);
+  await storeParkPredictions(tx, rows.predictions);
+
+  const isForAll = !only && !except;
+  const holdings = await Holdings.read(tx);
+  holdings.add(span, isForAll ? undefined : geyserIds);
+  await holdings.write(tx);
+  await cutFromFact(tx, 'purgeSpans', span);
+  if (isForAll) {
+    await cutFromFact(tx, 'staleSpans', span);
+  }
+  const months = monthsIn({from: span.from, to: Math.min(span.to, now)});
+  await writeFact(tx, 'downloadedAt', {
+    ...(await readFact(tx, 'downloadedAt')),
+    ...Object.fromEntries(months.map(month => [month, now])),
+  });
+  tx.touch(only ?? 'all');
+}

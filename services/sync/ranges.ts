@@ -1,0 +1,99 @@
+import {
+  type PackedRangePage,
+  packedRangePageSchema,
+  type RangeRequest,
+} from '../../models/pages';
+import {type Instant, type Span, toIso} from '../../models/time';
+import type {SyncContext} from './context';
+import {admitAnswer} from './epoch';
+import {applyRange} from './mirror';
+
+const PAGE_ENTRIES = 5000;
+
+export interface RangeOptions {
+  /** From 0 to 1, by time covered. */
+  onProgress?(fraction: number): void;
+  signal?: AbortSignal;
+}
+
+function requestPage(
+  {link, session}: SyncContext,
+  {from, to, only, except}: RangeRequest,
+  signal?: AbortSignal,
+): Promise<PackedRangePage> {
+  const page = link.request(session.credentials, {
+    method: 'GET',
+    path: '/entries',
+    params: {
+      from: toIso(from),
+      to: toIso(to),
+      only: only?.join(','),
+      except: except?.join(',') || undefined,
+      limit: link.portionOf(PAGE_ENTRIES),
+    },
+    signal,
+    answer: packedRangePageSchema.refine(
+      ({coveredFrom}) => coveredFrom >= from && coveredFrom < to,
+    ),
+  });
+  // A page that was asked for ahead is abandoned if storing the one before it fails.
+  page.catch(() => undefined);
+  return page;
+}
+
+/** Stores pages until the range is done or a sync wants the link. Returns how far back it got. */
+async function downloadForOneTurn(
+  context: SyncContext,
+  range: RangeRequest,
+  onPage: (coveredFrom: Instant) => void,
+  signal?: AbortSignal,
+): Promise<Instant> {
+  const {db, link} = context;
+  let {to} = range;
+  let next: Promise<PackedRangePage> | null = requestPage(
+    context,
+    range,
+    signal,
+  );
+  while (next) {
+    const page: PackedRangePage = await next;
+    const covered = {...range, from: page.coveredFrom, to};
+    to = page.coveredFrom;
+    // The next page travels while this one is stored.
+    next =
+      to > range.from && !link.isWanted
+        ? requestPage(context, {...range, to}, signal)
+        : null;
+    await db.write(async tx => {
+      await admitAnswer(tx, page);
+      await applyRange(tx, covered, page, link.serverNow());
+    });
+    onPage(to);
+  }
+  return to;
+}
+
+/** Downloads the spans newest first. Each page is held once it is stored, so a cut loses nothing. */
+export async function downloadSpans(
+  context: SyncContext,
+  spans: readonly Span[],
+  filter: Omit<RangeRequest, keyof Span>,
+  {onProgress, signal}: RangeOptions,
+): Promise<void> {
+  const now = context.link.serverNow();
+  const lengthOf = (from: Instant, to: Instant): number =>
+    Math.max(1, Math.min(to, now) - from);
+  const total = spans.reduce((sum, {from, to}) => sum + lengthOf(from, to), 0);
+  let done = 0;
+  for (const span of [...spans].reverse()) {
+    const onPage = (coveredFrom: Instant): void =>
+      onProgress?.((done + lengthOf(coveredFrom, span.to)) / total);
+    for (let {to} = span; to > span.from;) {
+      const range = {...filter, from: span.from, to};
+      to = await context.link.inTurn(() =>
+        downloadForOneTurn(context, range, onPage, signal),
+      );
+    }
+    done += lengthOf(span.from, span.to);
+  }
+}
