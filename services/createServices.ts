@@ -1,9 +1,13 @@
 import {type CoreServices, createCore} from './createCore';
 import type {Ports} from './ports';
 import {loadSettings, type SettingsService} from './settings';
+import {createTelemetry, type Telemetry} from './telemetry';
+import {createWebcam, type WebcamService} from './webcam';
 
 export interface Services extends CoreServices {
   settings: SettingsService;
+  telemetry: Telemetry;
+  webcam: WebcamService;
   /** Begins automatic syncing. Until then, nothing is fetched unless it is asked for. */
   start(): void;
 }
@@ -16,6 +20,13 @@ export async function createServices(ports: Ports): Promise<Services> {
   return {
     ...core,
     settings,
+    telemetry: createTelemetry({
+      ports,
+      api: core.api,
+      settings: settings.store,
+      syncStatus: core.sync.status,
+    }),
+    webcam: createWebcam(core.api, ports.serverUrl),
     start() {
       core.sync.start();
     },

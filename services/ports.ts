@@ -1,5 +1,6 @@
 import type {AxiosAdapter} from 'axios';
 
+import type {AppBuild, CrashBatch, EventBatch} from '../models/telemetry';
 import type {Instant} from '../models/time';
 
 export type SqlValue = string | number | null;
@@ -33,6 +34,12 @@ export interface Signal {
   watch(listener: (value: boolean) => void): () => void;
 }
 
+/** Where usage counts and crash reports go. */
+export interface TelemetrySink {
+  sendEvents(batch: EventBatch): Promise<void>;
+  sendCrashes(batch: CrashBatch): Promise<void>;
+}
+
 /** All that the services take from outside, so that they also run under Node. */
 export interface Ports {
   driver: SqlDriver;
@@ -43,6 +50,9 @@ export interface Ports {
   serverUrl: string;
   /** Replaces the network in tests. */
   httpAdapter?: AxiosAdapter;
+  build: AppBuild;
+  /** Replaces the server in development and tests. */
+  telemetrySink?: TelemetrySink;
   now(): Instant;
   /** A random, lower-case UUID. */
   newId(): string;

@@ -36,6 +36,7 @@ export function createDevice(overrides: Partial<Ports> & {file?: string} = {}) {
       clear: async () => void (secret = null),
     },
     serverUrl: 'http://127.0.0.1',
+    build: {platform: 'ios', appVersion: '1.0.0'} as Ports['build'],
     now: Date.now,
     newId: (): string => randomUUID(),
     random: Math.random,

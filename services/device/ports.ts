@@ -3,7 +3,9 @@ import {getRandomValues} from 'expo-crypto';
 import uuid from 'react-native-uuid';
 
 import type {Ports} from '../ports';
+import {createMemorySink} from '../telemetry/sinks';
 import {claimStorage} from './claimStorage';
+import {appBuild} from './deviceInfo';
 import {keychain} from './keychain';
 import {serverUrl} from './serverUrl';
 import {foreground, online} from './signals';
@@ -25,6 +27,8 @@ export async function openDevicePorts(): Promise<Ports> {
     online,
     foreground,
     serverUrl: address,
+    build: appBuild,
+    telemetrySink: __DEV__ ? createMemorySink() : undefined,
     now: () => Date.now(),
     newId,
     random: () => Math.random(),

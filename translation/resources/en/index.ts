@@ -1,9 +1,29 @@
 import {account} from './account';
 import {common} from './common';
+import {activity} from './activity';
+import {entry} from './entry';
+import {navigation} from './navigation';
+import {onboarding} from './onboarding';
 import {problems} from './problems';
+import {queue} from './queue';
+import {crash} from './crash';
+import {feedback} from './feedback';
+import {linkPreview} from './linkPreview';
+import {settings} from './settings';
+import {webcam} from './webcam';
 
 export const en = {
+  webcam,
+  settings,
+  linkPreview,
+  feedback,
+  crash,
   account,
   common,
+  activity,
+  entry,
+  navigation,
+  onboarding,
   problems,
+  queue,
 };

@@ -1,0 +1,2 @@
+/** A page cannot notify once it is closed. */
+export const dailyReminder = null;
