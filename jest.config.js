@@ -46,4 +46,5 @@ function phone(platform) {
 module.exports = {
   projects: [node, phone('ios'), phone('android')],
   testTimeout: 60_000,
+  maxWorkers: '100%',
 };

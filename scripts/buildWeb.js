@@ -5,7 +5,7 @@ const path = require('node:path');
 const {lock} = require('proper-lockfile');
 const {generateSW} = require('workbox-build');
 
-const {ROOT, main, tool} = require('./run');
+const {PROGRESS, ROOT, main, tool} = require('./run');
 
 const BARLOW = path.dirname(
   require.resolve('@expo-google-fonts/barlow/package.json'),
@@ -22,8 +22,8 @@ async function addOfflineCopy() {
   const {warnings} = await generateSW({
     globDirectory: STAGE,
     globPatterns: ['**/*'],
-    // The default leaves out node_modules, which is in the path of the libraries' assets.
-    globIgnores: [],
+    // This replaces the default, node_modules, which is in the path of the libraries' assets.
+    globIgnores: ['demo-stream/**'],
     swDest: path.join(STAGE, 'sw.js'),
     maximumFileSizeToCacheInBytes: 20 * 1024 * 1024,
     ignoreURLParametersMatching: [/./],
@@ -63,9 +63,11 @@ main(async () => {
     retries: {forever: true, minTimeout: 500, maxTimeout: 500},
   });
   try {
-    tool('expo', ['export', '--platform', 'web', '--output-dir', STAGE], {
-      stdio: ['ignore', 2, 2],
-    });
+    tool(
+      'expo',
+      ['export', '--platform', 'web', '--output-dir', STAGE],
+      PROGRESS,
+    );
     fs.rmSync(path.join(STAGE, 'metadata.json'));
     for (const [name, source] of Object.entries(FONTS)) {
       fs.cpSync(path.join(BARLOW, source), path.join(STAGE, 'fonts', name));

@@ -6,7 +6,11 @@ const ROOT = path.resolve(__dirname, '..');
 
 const env = {...process.env, EXPO_NO_TELEMETRY: '1', EXPO_OFFLINE: '1'};
 
-/** Runs a program in the checkout, and throws if it fails. Returns what it printed when `stdio` pipes it. */
+/** Options for `run`: return the output, or show it as progress on standard error. */
+const CAPTURE = {stdio: ['ignore', 'pipe', 'inherit']};
+const PROGRESS = {stdio: ['ignore', 2, 2]};
+
+/** Runs a program in the checkout, and throws if it fails. */
 function run(program, args, options = {}) {
   const {status, signal, error, stdout} = spawnSync(program, args, {
     cwd: ROOT,
@@ -31,6 +35,8 @@ const tool = (name, args, options) =>
     options,
   );
 
+const npm = (args, options) => run('npm', args, options);
+
 /** Runs a script's body, and turns a failure into one line and a non-zero exit. */
 async function main(body) {
   try {
@@ -41,4 +47,4 @@ async function main(body) {
   }
 }
 
-module.exports = {ROOT, main, run, tool};
+module.exports = {CAPTURE, PROGRESS, ROOT, main, npm, run, tool};

@@ -1,0 +1,7 @@
+const {main} = require('./run');
+const {ensureBuilt, ensureInstalled} = require('./setUp');
+
+main(() => {
+  ensureInstalled();
+  ensureBuilt();
+});
