@@ -1,6 +1,7 @@
 import {Command} from 'commander';
 
 import {description, version} from '../../package.json';
+import {addReplayCommand} from './replay';
 import {DEFAULT_DATA_DIR} from './withStore';
 
 export function createProgram(): Command {
@@ -13,5 +14,6 @@ export function createProgram(): Command {
     )
     .configureHelp({showGlobalOptions: true})
     .showHelpAfterError('Add --help for usage.');
+  addReplayCommand(program);
   return program;
 }
