@@ -1,4 +1,5 @@
 import {type CoreServices, createCore} from './createCore';
+import {loadLogging, type Logging} from './logging';
 import type {Ports} from './ports';
 import {loadSettings, type SettingsService} from './settings';
 import {createTelemetry, type Telemetry} from './telemetry';
@@ -6,6 +7,7 @@ import {createWebcam, type WebcamService} from './webcam';
 
 export interface Services extends CoreServices {
   settings: SettingsService;
+  logging: Logging;
   telemetry: Telemetry;
   webcam: WebcamService;
   /** Begins automatic syncing. Until then, nothing is fetched unless it is asked for. */
@@ -16,10 +18,12 @@ export interface Services extends CoreServices {
 export async function createServices(ports: Ports): Promise<Services> {
   const core = await createCore(ports);
   const settings = await loadSettings(ports.keyValues);
+  const logging = await loadLogging({...core, settings});
 
   return {
     ...core,
     settings,
+    logging,
     telemetry: createTelemetry({
       ports,
       api: core.api,
@@ -31,6 +35,7 @@ export async function createServices(ports: Ports): Promise<Services> {
       core.sync.start();
     },
     async close() {
+      await logging.written();
       await core.close();
     },
   };

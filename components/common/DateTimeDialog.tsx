@@ -1,10 +1,10 @@
 import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button, Dialog, Portal} from 'react-native-paper';
 
 import {clockOfMinute, minuteOfClock} from '../../rules/pickedTime';
 import type {ClockInput, DayInput} from './DateTimeDialogValue';
 import {DateTimeDialogWheel} from './DateTimeDialogWheel';
+import {ConfirmDialog} from './Dialog';
 
 type Props = (DayInput | ClockInput) & {
   visible: boolean;
@@ -33,27 +33,22 @@ function OpenDialog(props: Props): ReactElement {
   };
 
   return (
-    <Portal>
-      <Dialog visible onDismiss={props.onDismiss}>
-        <Dialog.Title>{props.title}</Dialog.Title>
-        <Dialog.Content>
-          <DateTimeDialogWheel
-            mode={props.mode}
-            label={props.title}
-            value={value}
-            min={min}
-            max={max}
-            onChange={setValue}
-          />
-        </Dialog.Content>
-        <Dialog.Actions>
-          <Button onPress={props.onDismiss}>{t('logging.cancel')}</Button>
-          <Button disabled={!isAllowed} onPress={confirm}>
-            {t('logging.ok')}
-          </Button>
-        </Dialog.Actions>
-      </Dialog>
-    </Portal>
+    <ConfirmDialog
+      visible
+      title={props.title}
+      confirmLabel={t('logging.ok')}
+      disabled={!isAllowed}
+      onConfirm={confirm}
+      onDismiss={props.onDismiss}>
+      <DateTimeDialogWheel
+        mode={props.mode}
+        label={props.title}
+        value={value}
+        min={min}
+        max={max}
+        onChange={setValue}
+      />
+    </ConfirmDialog>
   );
 }
 

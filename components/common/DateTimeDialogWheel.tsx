@@ -1,8 +1,8 @@
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import DatePicker from 'react-native-date-picker';
-import {useTheme} from 'react-native-paper';
 
+import {useTheme} from '../../stylesheets';
 import type {WheelProps} from './DateTimeDialogValue';
 
 const ANY_DAY = '2001-01-01';

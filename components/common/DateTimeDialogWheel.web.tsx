@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
-import {useTheme} from 'react-native-paper';
 
+import {fonts, sizes, useTheme} from '../../stylesheets';
 import type {WheelProps} from './DateTimeDialogValue';
 
 export function DateTimeDialogWheel({
@@ -11,7 +11,7 @@ export function DateTimeDialogWheel({
   max,
   onChange,
 }: WheelProps): ReactElement {
-  const {colors, dark, fonts, roundness} = useTheme();
+  const {colors, dark} = useTheme();
   return (
     <input
       type={mode}
@@ -26,11 +26,11 @@ export function DateTimeDialogWheel({
         minHeight: 56,
         padding: 12,
         border: `1px solid ${colors.outline}`,
-        borderRadius: roundness,
+        borderRadius: sizes.radius,
         background: 'transparent',
-        color: colors.onSurface,
+        color: colors.text,
         colorScheme: dark ? 'dark' : 'light',
-        fontFamily: fonts.bodyLarge.fontFamily,
+        fontFamily: fonts.regular,
         fontSize: 22,
       }}
     />

@@ -4,7 +4,6 @@ import Geolocation, {
   type GeoError,
 } from 'react-native-geolocation-service';
 
-import type {Position} from '../../models/geyser';
 import type {
   LocationAccess,
   LocationFailure,
@@ -69,11 +68,9 @@ function read(request: FixRequest): Promise<Reading> {
 /** The best fix that the user allows. It never prompts. */
 export const readPrecisePosition = (): Promise<Reading> => read(PRECISE);
 
-/** Good enough for sunrise and sunset, or null. It never prompts. */
-export async function readApproximatePosition(): Promise<Position | null> {
-  const reading = await read(APPROXIMATE);
-  return 'fix' in reading ? reading.fix : null;
-}
+/** Good enough for sunrise and sunset. It never prompts. */
+export const readApproximatePosition = (): Promise<Reading> =>
+  read(APPROXIMATE);
 
 /** Null where an app cannot open the system's settings. */
 export const openLocationSettings:

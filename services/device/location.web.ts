@@ -1,4 +1,3 @@
-import type {Position} from '../../models/geyser';
 import type {LocationAccess, Reading} from '../../models/location';
 import {APPROXIMATE, type FixRequest, PRECISE, toFix} from './locationRequests';
 
@@ -37,9 +36,7 @@ export async function requestLocationAccess(): Promise<LocationAccess> {
 
 export const readPrecisePosition = (): Promise<Reading> => read(PRECISE);
 
-export async function readApproximatePosition(): Promise<Position | null> {
-  const reading = await read(APPROXIMATE);
-  return 'fix' in reading ? reading.fix : null;
-}
+export const readApproximatePosition = (): Promise<Reading> =>
+  read(APPROXIMATE);
 
 export const openLocationSettings = null;

@@ -4,6 +4,7 @@ import {activity} from './activity';
 import {entry} from './entry';
 import {navigation} from './navigation';
 import {onboarding} from './onboarding';
+import {logging} from './logging';
 import {problems} from './problems';
 import {queue} from './queue';
 import {crash} from './crash';
@@ -24,6 +25,7 @@ export const en = {
   entry,
   navigation,
   onboarding,
+  logging,
   problems,
   queue,
 };
