@@ -15,6 +15,7 @@ const DAY_STYLES = {
   short: {month: 'short', day: 'numeric'},
   weekday: {weekday: 'short', month: 'short', day: 'numeric'},
   full: {weekday: 'short', month: 'short', day: 'numeric', year: 'numeric'},
+  date: {month: 'short', day: 'numeric', year: 'numeric'},
   monthName: {month: 'short'},
   month: {month: 'long', year: 'numeric'},
 } satisfies Record<string, Intl.DateTimeFormatOptions>;

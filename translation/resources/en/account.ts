@@ -87,11 +87,8 @@ export const account = {
     noneStored: 'None on this phone',
     storedOnly:
       'Showing only the entries on this phone. The full list needs a connection.',
-    notStored: 'Not on this phone',
+    notStored: 'On server',
     openFailed: 'This entry is not on this phone. Connect to download its day.',
-    timesInPark: 'Times are park time.',
-    confirmations_one: '1 confirmation',
-    confirmations_other: '{{count}} confirmations',
     total_one: '1 entry',
     total_other: '{{count}} entries',
   },

@@ -1,5 +1,6 @@
 import {account} from './account';
 import {common} from './common';
+import {dataManager} from './dataManager';
 import {activity} from './activity';
 import {entry} from './entry';
 import {navigation} from './navigation';
@@ -21,6 +22,7 @@ export const en = {
   crash,
   account,
   common,
+  dataManager,
   activity,
   entry,
   navigation,

@@ -1,0 +1,61 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {useStore} from 'zustand';
+
+import {STARTER_CATALOGUE_CREDIT} from '../../models/starterCatalogue';
+import type {StorageUsage} from '../../services/storage/usage';
+import {space, themedStyles} from '../../stylesheets';
+import {Text} from '../common/Text';
+import {useServices} from '../common/useServices';
+import {SizeLine} from './SizeLine';
+
+/** The totals, which add up to the database's real size, and the credits that the data's licences ask for. */
+export function StorageFooter({
+  usage: {months, totalBytes, overheadBytes},
+}: {
+  usage: StorageUsage;
+}): ReactElement {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const site = useStore(useServices().sync.status, status => status.site);
+  const entryCount = months.reduce((sum, month) => sum + month.entryCount, 0);
+  const credits = new Set([...site.credits, STARTER_CATALOGUE_CREDIT]);
+  return (
+    <>
+      <View testID="storage-totals" style={[styles.block, styles.totals]}>
+        <SizeLine
+          label={t('dataManager.totals.months', {
+            months: t('dataManager.months', {count: months.length}),
+            entries: t('dataManager.entries', {count: entryCount}),
+          })}
+          bytes={totalBytes - overheadBytes}
+        />
+        <SizeLine
+          label={t('dataManager.totals.overhead')}
+          bytes={overheadBytes}
+        />
+        <SizeLine
+          isSum
+          label={t('dataManager.totals.total')}
+          bytes={totalBytes}
+        />
+      </View>
+      <View style={styles.block}>
+        <Text variant="label" role="heading">
+          {t('dataManager.credits')}
+        </Text>
+        {[...credits].map(credit => (
+          <Text key={credit} variant="detail" selectable>
+            {credit}
+          </Text>
+        ))}
+      </View>
+    </>
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  block: {gap: space.xs, padding: space.edge},
+  totals: {backgroundColor: colors.panel},
+}));
