@@ -1,6 +1,10 @@
 import {Command} from 'commander';
 
 import {description, version} from '../../package.json';
+import {addBackupCommands} from './backup';
+import {addExportCommand} from './export';
+import {addImportCommand} from './import';
+import {addPredictCommand} from './predict';
 import {addReplayCommand} from './replay';
 import {DEFAULT_DATA_DIR} from './withStore';
 
@@ -14,6 +18,10 @@ export function createProgram(): Command {
     )
     .configureHelp({showGlobalOptions: true})
     .showHelpAfterError('Add --help for usage.');
+  addImportCommand(program);
+  addExportCommand(program);
+  addPredictCommand(program);
+  addBackupCommands(program);
   addReplayCommand(program);
   return program;
 }

@@ -152,6 +152,10 @@ export function parseTime(typed: string, order?: DateOrder): Instant {
   return instant;
 }
 
+/** A time of day with no date, such as 14:05, 1405 or 2:05 pm. */
+export const isClockTime = (text: string): boolean =>
+  /^\d{1,2}:?\d\d(?![\d/.-])/.test(text);
+
 /** A sheet may keep the day in one column and the clock time in another. */
 export const withDate = (time: string, date: string | undefined): string =>
-  date && /^\d{1,2}:?\d\d(?![\d/.-])/.test(time) ? `${date} ${time}` : time;
+  date && isClockTime(time) ? `${date} ${time}` : time;

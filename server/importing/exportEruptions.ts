@@ -1,0 +1,50 @@
+import {stringify} from 'csv-stringify/sync';
+
+import {toIso} from '../../models/time';
+import {tablePages} from '../backup/tablePages';
+import {entryOfRow} from '../database/entries';
+import {readGeysers} from '../database/geysers';
+import type {Db} from '../database/tables';
+import {guardFormula} from '../files/cells';
+
+const COLUMNS = [
+  'id',
+  'geyser',
+  'time',
+  'type',
+  'durationSec',
+  'uncertaintyMin',
+  'status',
+  'observer',
+  'text',
+  'attachments',
+];
+
+/** Some spreadsheets split on semicolons and tabs, which would start a new cell inside a text. */
+const CSV = {quoted_match: /[;\t\r]/};
+
+/** Every eruption report as the public sees it, oldest first, in pieces of CSV. Call it within one snapshot. */
+export async function* eruptionsAsCsv(db: Db): AsyncGenerator<string> {
+  const names = new Map(
+    (await readGeysers(db)).map(({id, name}) => [id, name]),
+  );
+  yield stringify([COLUMNS]);
+  for await (const rows of tablePages(db, 'entries', ['time', 'id'])) {
+    const entries = rows.filter(row => row.kind === 'eruption').map(entryOfRow);
+    yield stringify(
+      entries.map(entry => [
+        entry.id,
+        guardFormula(names.get(entry.geyserId) ?? entry.geyserId),
+        toIso(entry.time).replace('.000', ''),
+        entry.type,
+        entry.durationSec,
+        entry.uncertaintyMin,
+        entry.status,
+        guardFormula(entry.authorName),
+        guardFormula(entry.text ?? ''),
+        entry.attachments.join(' '),
+      ]),
+      CSV,
+    );
+  }
+}
