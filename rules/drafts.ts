@@ -50,32 +50,36 @@ export function fieldsOf(draft: Draft): EntryFields {
   };
 }
 
-/** Correcting the time corrects the stopwatch's start, and so the duration. */
-export function withChanges(draft: Draft, changes: Partial<EntryForm>): Draft {
-  const {stopwatch} = draft;
+/** Moves the stopwatch's start and seconds into the form's own fields. */
+export function withStopwatchUsed(draft: Draft, now: Instant): Draft {
+  const {form, stopwatch} = draft;
+  if (!stopwatch) {
+    return draft;
+  }
+  const durationSec = String(measuredSec(stopped(stopwatch, now)) ?? '');
   return {
     ...draft,
-    form: {...draft.form, ...changes},
+    form: {...form, time: stopwatch.startedAt, durationSec},
+    stopwatch: null,
+    isTouched: true,
+  };
+}
+
+/** Correcting the time corrects the stopwatch's start. A typed duration takes the stopwatch's place. */
+export function withChanges(draft: Draft, changes: Partial<EntryForm>): Draft {
+  const {form, stopwatch} =
+    changes.durationSec === undefined
+      ? draft
+      : withStopwatchUsed(draft, timeOf(draft));
+  return {
+    ...draft,
+    form: {...form, ...changes},
     stopwatch: stopwatch && {
       ...stopwatch,
       startedAt: changes.time ?? stopwatch.startedAt,
     },
     isTouched: true,
   };
-}
-
-/** Moves the stopwatch's start and seconds into the form's own fields. */
-export function withStopwatchUsed(draft: Draft, now: Instant): Draft {
-  if (!draft.stopwatch) {
-    return draft;
-  }
-  return withChanges(
-    {...draft, stopwatch: null},
-    {
-      time: draft.stopwatch.startedAt,
-      durationSec: String(measuredSec(stopped(draft.stopwatch, now)) ?? ''),
-    },
-  );
 }
 
 /** A form that was only looked at leaves nothing behind. */

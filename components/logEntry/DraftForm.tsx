@@ -1,0 +1,131 @@
+import {type ReactElement, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useStore} from 'zustand';
+
+import type {Draft} from '../../models/draft';
+import type {ShownEntry} from '../../models/views';
+import {holdsWork, timeOf} from '../../rules/drafts';
+import {parkDayOf} from '../../rules/parkTime';
+import {Banner} from '../common/Banner';
+import {Button} from '../common/Button';
+import {ConfirmDialog} from '../common/Dialog';
+import {flashError, flashSuccess} from '../common/flash';
+import {formatMoment} from '../common/formatTime';
+import {FormPage} from '../common/FormPage';
+import {useAction} from '../common/useAction';
+import {useGeyserName} from '../common/useGeysers';
+import {useNow} from '../common/useNow';
+import {useServices} from '../common/useServices';
+import {useAppNavigation} from '../navigation/useAppNavigation';
+import {StopwatchBar} from '../stopwatch/StopwatchBar';
+import {DiscardDialog} from './DiscardDialog';
+import {EntryFields} from './EntryFields';
+import {NotStoredBanner} from './NotStoredBanner';
+import type {Choices} from './pickerSections';
+import {SaveButtons} from './SaveButtons';
+
+const FIELDS = [
+  'geyserId',
+  'time',
+  'uncertaintyMin',
+  'durationSec',
+  'text',
+  'attachments',
+];
+
+interface DraftFormProps {
+  draft: Draft;
+  choices: Choices;
+  /** Stands above the fields. */
+  notice: ReactElement | null;
+}
+
+export function DraftForm({
+  draft,
+  choices,
+  notice,
+}: DraftFormProps): ReactElement {
+  const {t} = useTranslation();
+  const {account, logging} = useServices();
+  const navigation = useAppNavigation();
+  const now = useNow();
+  const geyserName = useGeyserName();
+  const isVisitor = useStore(account.session, ({user}) => user === null);
+  const [repeated, setRepeated] = useState<ShownEntry | null>(null);
+  const [isDiscarding, setDiscarding] = useState(false);
+
+  const save = useAction(async (allowRepeat: boolean) => {
+    const outcome = await logging.save(draft.id, {allowRepeat});
+    if (outcome.is === 'repeat') {
+      setRepeated(outcome.of);
+    } else if (outcome.is === 'clashed') {
+      flashError(t('logging.save.clashed'));
+      navigation.replace('Queue');
+    } else if (outcome.is === 'saved') {
+      flashSuccess(t('logging.save.done'));
+      if (draft.purpose.is === 'mend') {
+        navigation.goBack();
+      } else {
+        const params = {
+          day: parkDayOf(timeOf(outcome.draft)),
+          savedEntryId: draft.id,
+        };
+        navigation.popTo('Home', {screen: 'Activity', params});
+      }
+    }
+  }, FIELDS);
+
+  return (
+    <FormPage
+      error={save.error}
+      footer={
+        <SaveButtons
+          draft={draft}
+          busy={save.busy}
+          onSave={() => void save.run(false)}
+        />
+      }>
+      {notice}
+      {draft.stopwatch && (
+        <StopwatchBar draftId={draft.id} stopwatch={draft.stopwatch} />
+      )}
+      {isVisitor && (
+        <Banner icon="account-outline" text={t('logging.save.signInHint')} />
+      )}
+      <EntryFields draft={draft} choices={choices} problems={save} />
+      <NotStoredBanner />
+      {holdsWork(draft) && (
+        <Button
+          kind="dangerOutline"
+          label={t(
+            `logging.draft.${draft.purpose.is === 'new' ? 'discardEntry' : 'discardChanges'}`,
+          )}
+          onPress={() => setDiscarding(true)}
+        />
+      )}
+      {isDiscarding && (
+        <DiscardDialog
+          draft={draft}
+          onDismiss={() => setDiscarding(false)}
+          onDiscarded={navigation.goBack}
+        />
+      )}
+      {repeated && (
+        <ConfirmDialog
+          visible
+          title={t('logging.save.repeatTitle')}
+          text={t('logging.save.repeatText', {
+            geyser: geyserName(repeated.geyserId),
+            time: formatMoment(repeated.time, now),
+          })}
+          confirmLabel={t('logging.save.repeatConfirm')}
+          onDismiss={() => setRepeated(null)}
+          onConfirm={() => {
+            setRepeated(null);
+            void save.run(true);
+          }}
+        />
+      )}
+    </FormPage>
+  );
+}

@@ -1,0 +1,124 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import type {Draft, EntryForm} from '../../models/draft';
+import {ENTRY_KINDS, ERUPTION_TYPES} from '../../models/entry';
+import {timeOf} from '../../rules/drafts';
+import {isLongerThan, LIMITS} from '../../rules/validation';
+import {Field, Labelled} from '../common/Field';
+import {Segmented} from '../common/Segmented';
+import type {Action} from '../common/useAction';
+import {useServices} from '../common/useServices';
+import {DurationField} from './DurationField';
+import {GeyserField} from './GeyserField';
+import {LinkFields} from './LinkFields';
+import type {Choices} from './pickerSections';
+import {WhenField} from './WhenField';
+
+interface EntryFieldsProps {
+  draft: Draft;
+  choices: Choices;
+  problems: Pick<Action<[]>, 'errorFor' | 'clear'>;
+}
+
+export function EntryFields({
+  draft,
+  choices,
+  problems: {errorFor, clear},
+}: EntryFieldsProps): ReactElement {
+  const {t} = useTranslation();
+  const {logging} = useServices();
+  const {form} = draft;
+  const isEruption = form.kind === 'eruption';
+
+  /** A field's value, its error, and how to change it. */
+  function bind<Name extends keyof EntryForm>(name: Name) {
+    return {
+      value: form[name],
+      error: errorFor(name),
+      onChange(value: EntryForm[Name]): void {
+        logging.change(draft.id, {[name]: value});
+        clear(name);
+      },
+    };
+  }
+
+  function bindText(name: 'text' | 'uncertaintyMin') {
+    const {onChange, ...field} = bind(name);
+    return {...field, onChangeText: onChange};
+  }
+
+  const text = (
+    <Field
+      multiline
+      label={t('logging.form.text')}
+      hint={
+        isEruption ? t('logging.form.optional') : t('logging.form.textHint')
+      }
+      {...bindText('text')}
+      error={
+        isLongerThan(form.text.trim(), LIMITS.text)
+          ? t('problems.text_too_long')
+          : errorFor('text')
+      }
+    />
+  );
+
+  return (
+    <>
+      <GeyserField choices={choices} {...bind('geyserId')} />
+      {/* What is being timed is an eruption. As a note it would lose its duration. */}
+      {!draft.stopwatch && (
+        <Segmented
+          label={t('logging.form.kind')}
+          options={ENTRY_KINDS.map(value => ({
+            value,
+            label: t(`common.kind.${value}`),
+          }))}
+          value={form.kind}
+          onChange={kind => {
+            logging.change(draft.id, {kind});
+            clear();
+          }}
+        />
+      )}
+      <WhenField {...bind('time')} value={timeOf(draft)} />
+      {isEruption ? (
+        <>
+          <Labelled
+            label={t('logging.form.type')}
+            hint={t(`logging.form.typeHint.${form.type}`)}>
+            <Segmented
+              wrap
+              label={t('logging.form.type')}
+              options={ERUPTION_TYPES.map(value => ({
+                value,
+                label: t(`common.eruptionType.${value}`),
+              }))}
+              {...bind('type')}
+            />
+          </Labelled>
+          <DurationField draft={draft} {...bind('durationSec')} />
+        </>
+      ) : (
+        text
+      )}
+      <Field
+        label={t('logging.form.uncertainty')}
+        hint={t('logging.form.uncertaintyHint')}
+        placeholder="0"
+        inputMode="numeric"
+        {...bindText('uncertaintyMin')}
+      />
+      {isEruption && text}
+      <LinkFields
+        value={form.attachments}
+        errorFor={errorFor}
+        onChange={(attachments, field) => {
+          logging.change(draft.id, {attachments});
+          clear(field);
+        }}
+      />
+    </>
+  );
+}

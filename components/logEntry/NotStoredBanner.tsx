@@ -1,0 +1,22 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useStore} from 'zustand';
+
+import {Banner} from '../common/Banner';
+import {useServices} from '../common/useServices';
+
+/** Says so when stopwatches and drafts would not survive a restart. */
+export function NotStoredBanner({
+  flush,
+}: {
+  flush?: boolean;
+}): ReactElement | null {
+  const {t} = useTranslation();
+  const isStored = useStore(
+    useServices().logging.store,
+    state => state.isStored,
+  );
+  return isStored ? null : (
+    <Banner kind="warning" flush={flush} text={t('logging.draft.notStored')} />
+  );
+}

@@ -1,0 +1,21 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import type {TextProps} from 'react-native';
+
+import {isForgotten, stopwatchFace} from '../../rules/stopwatch';
+import {Text} from '../common/Text';
+
+/** A stopwatch's figures. */
+export function Face({
+  seconds,
+  ...rest
+}: {seconds: number} & TextProps): ReactElement {
+  const {t} = useTranslation();
+  return (
+    <Text role="timer" variant="figure" numberOfLines={1} {...rest}>
+      {isForgotten(seconds)
+        ? t('logging.stopwatch.overTime')
+        : stopwatchFace(seconds)}
+    </Text>
+  );
+}
