@@ -71,7 +71,7 @@ export const MIGRATIONS: readonly string[] = [
     window_start INTEGER NOT NULL,
     window_end INTEGER NOT NULL,
     basis_count INTEGER NOT NULL,
-    PRIMARY KEY (centre, geyser, computed_at)
+    PRIMARY KEY (centre, geyser)
   ) WITHOUT ROWID;
 
   -- The empty geyser id stands for all geysers.

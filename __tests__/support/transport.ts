@@ -1,0 +1,50 @@
+import axios, {type AxiosAdapter, AxiosError} from 'axios';
+import type {FastifyInstance, InjectOptions} from 'fastify';
+
+export interface Request {
+  method: string;
+  /** The path with its query. */
+  url: string;
+  headers: Record<string, string>;
+  body?: string;
+}
+
+export interface Answer {
+  status: number;
+  headers: Record<string, string>;
+  body: string;
+}
+
+export type Transport = (request: Request) => Promise<Answer>;
+
+export const NO_SIGNAL = new AxiosError('Network Error', 'ERR_NETWORK');
+export const TIMED_OUT = new AxiosError('timeout', 'ETIMEDOUT');
+export const PORTAL_PAGE: Answer = {
+  status: 200,
+  headers: {'content-type': 'text/html'},
+  body: '<!doctype html><title>Lodge Wi-Fi</title><p>Accept the terms to continue.',
+};
+
+/** Hands requests to the real server without a socket. */
+export const injectInto =
+  (app: Pick<FastifyInstance, 'inject'>): Transport =>
+  async request => {
+    const answer = await app.inject(request as InjectOptions);
+    return {
+      status: answer.statusCode,
+      headers: answer.headers as Answer['headers'],
+      body: answer.body,
+    };
+  };
+
+export const adapterFor =
+  (transport: Transport): AxiosAdapter =>
+  async config => {
+    const {status, headers, body} = await transport({
+      method: config.method!.toUpperCase(),
+      url: axios.getUri({...config, baseURL: undefined}),
+      headers: config.headers.toJSON(true) as Request['headers'],
+      body: config.data,
+    });
+    return {status, statusText: '', headers, data: body, config};
+  };
