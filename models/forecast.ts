@@ -1,5 +1,5 @@
 import type {Eruption} from './eruption';
-import type {Estimate} from './prediction';
+import type {Estimate, Prediction} from './prediction';
 import type {Instant} from './time';
 
 /** What moved the adjusted estimate most. */
@@ -16,12 +16,15 @@ export type AdjustmentReason =
   | 'start_unseen'
   | 'missed';
 
-export interface AdjustedEstimate extends Estimate {
+export interface StandardEstimate extends Estimate {
+  /** The time of the eruption that it starts from. */
+  from: Instant;
+}
+
+export interface AdjustedEstimate extends StandardEstimate {
   reason: AdjustmentReason;
   /** How many eruptions it supposes that nobody reported. */
   missed: number;
-  /** The time of the eruption that it starts from. */
-  from: Instant;
   /** What one more eruption adds: the usual wait, and how far it can fall short or run over. */
   cycle: {wait: number; early: number; late: number};
 }
@@ -30,35 +33,52 @@ export interface AdjustedEstimate extends Estimate {
 export interface Forecast {
   computedAt: Instant;
   lastEruption: Eruption | null;
-  standard: Estimate | null;
-  /** As it stood when the last eruption was reported. It rolls on from there. */
+  standard: StandardEstimate | null;
+  /** As it stood after the last eruption, before any rolling on. Null whenever `standard` is. */
   adjusted: AdjustedEstimate | null;
   /** An eruption has been reported since the major that the standard prediction starts from. */
   isStandardOvertaken: boolean;
   isStandardClearlyWorse: boolean;
 }
 
-export type Method = 'park' | 'standard' | 'adjusted';
-
-/** `due` is inside the window, and `erupted` is after the eruption that it foretold. */
-export type Phase = 'ahead' | 'due' | 'passed' | 'erupted';
-
-export interface PhasedEstimate extends Estimate {
-  phase: Phase;
+/** Everything that the phone holds about one geyser's coming eruptions. */
+export interface GeyserForecast extends Forecast {
+  geyserId: string;
+  /** The park service's recent and coming predictions, soonest first. */
+  park: Prediction[];
 }
 
-/** An estimate beside the eruption that followed it. */
-export interface Outcome {
-  estimate: Estimate;
-  /** The last report's time, when the estimate could first be made. */
-  madeAt: Instant;
+export type Method = 'park' | 'standard' | 'adjusted';
+
+/** `due` is inside the window, and `erupted` is after the eruption that it foretold was reported. */
+export type Phase = 'ahead' | 'due' | 'passed' | 'erupted';
+
+export type Phased<Kind extends Estimate> = Kind & {phase: Phase};
+
+/** A geyser's forecast as it stands at one moment. */
+export interface Outlook {
+  geyserId: string;
+  computedAt: Instant;
+  lastEruption: Eruption | null;
+  park: Phased<Prediction>[];
+  standard: Phased<StandardEstimate> | null;
+  /** `too_old` once it has given up. */
+  adjusted: Phased<AdjustedEstimate> | 'too_old' | null;
+  /** The one live estimate to show where there is room for only one. */
+  next: {method: Method; estimate: Phased<Estimate>} | null;
+}
+
+/** A prediction of the past. The app's counts as computed when the eruption before it began. */
+export interface Outcome extends Prediction {
   /** Null when no eruption was reported for it. */
   eruptedAt: Instant | null;
 }
 
-export interface TrackRecord {
+export interface Tally {
   cases: number;
   inWindow: number;
   /** In milliseconds. */
   meanError: number;
 }
+
+export type TrackRecord = Record<'standard' | 'adjusted', Tally | null>;

@@ -1,11 +1,13 @@
 import {type CoreServices, createCore} from './createCore';
 import {loadLogging, type Logging} from './logging';
 import type {Ports} from './ports';
+import {createPredictions, type Predictions} from './predictions';
 import {loadSettings, type SettingsService} from './settings';
 import {createTelemetry, type Telemetry} from './telemetry';
 import {createWebcam, type WebcamService} from './webcam';
 
 export interface Services extends CoreServices {
+  predictions: Predictions;
   settings: SettingsService;
   logging: Logging;
   telemetry: Telemetry;
@@ -22,6 +24,7 @@ export async function createServices(ports: Ports): Promise<Services> {
 
   return {
     ...core,
+    predictions: createPredictions(core),
     settings,
     logging,
     telemetry: createTelemetry({

@@ -7,7 +7,7 @@ import {LIMITS} from '../validation';
 import {adjustedEstimate} from './adjusted';
 import {STANDARD, standardEstimate} from './standard';
 import {forecastWait, type Trial} from './waitModel';
-import {historyOf} from './waits';
+import {historyOf, repeatLimit} from './waits';
 
 /** The adjusted estimate reads no further back than this. More history costs time and gains nothing. */
 export const HISTORY = {within: 90 * DAY, reports: 300};
@@ -74,10 +74,12 @@ export function forecastFrom(
   }
 
   const unflagged = latest.filter(report => report.status !== 'flagged');
-  const history = historyOf(
-    unflagged.length < latest.length ? mergeReports(unflagged) : eruptions,
-    held,
-  );
+  const history =
+    standard &&
+    historyOf(
+      unflagged.length < latest.length ? mergeReports(unflagged) : eruptions,
+      held,
+    );
   const isEnough = history && history.waits.length >= STANDARD.leastIntervals;
   const coming = isEnough ? forecastWait(history) : null;
 
@@ -87,7 +89,10 @@ export function forecastFrom(
     lastEruption,
     standard,
     adjusted: history && coming && adjustedEstimate(history, coming),
-    isStandardOvertaken: standard !== null && lastEruption?.type !== 'major',
+    isStandardOvertaken:
+      standard !== null &&
+      lastEruption.time - standard.from >
+        repeatLimit(standard.centre - standard.from),
     isStandardClearlyWorse:
       coming !== null && isClearlyWorse(coming.trials, eruptions, held),
   };

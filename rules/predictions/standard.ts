@@ -1,7 +1,7 @@
 import {quantileSorted} from 'simple-statistics';
 
 import type {Eruption} from '../../models/eruption';
-import type {Estimate} from '../../models/prediction';
+import type {StandardEstimate} from '../../models/forecast';
 import {DAY, type Instant, MINUTE, type Span} from '../../models/time';
 import {isHeldBetween} from '../eruptions';
 
@@ -34,7 +34,7 @@ export function standardEstimate(
   eruptions: readonly Eruption[],
   held: readonly Span[],
   now: Instant,
-): Estimate | null {
+): StandardEstimate | null {
   const times = latestMajors(eruptions, now);
   const intervals: number[] = [];
   for (let at = 1; at < times.length; at++) {
@@ -46,7 +46,8 @@ export function standardEstimate(
     return null;
   }
   intervals.sort((a, b) => a - b);
-  const centre = times[times.length - 1] + quantileSorted(intervals, 0.5);
+  const from = times[times.length - 1];
+  const centre = from + quantileSorted(intervals, 0.5);
   const range =
     quantileSorted(intervals, 0.75) - quantileSorted(intervals, 0.25);
   const half = Math.max(range / 2, STANDARD.leastHalfWindow);
@@ -55,5 +56,6 @@ export function standardEstimate(
     centre,
     windowEnd: centre + half,
     basisCount: intervals.length,
+    from,
   };
 }

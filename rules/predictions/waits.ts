@@ -15,6 +15,10 @@ const GAPS_TO_JUDGE_A_KIND = 5;
 /** Durations are of two kinds when the long ones last this many times the short ones. */
 const DISTINCT_DURATIONS = 1.5;
 
+/** A report this soon after an eruption is of that same eruption. */
+export const repeatLimit = (interval: number): number =>
+  Math.min(REPEAT.within, REPEAT.share * interval);
+
 /** The time from one eruption to the very next. */
 export interface Wait {
   after: Eruption;
@@ -60,7 +64,7 @@ function usualGap(gaps: readonly number[]): number {
 }
 
 /** For each gap, the usual one around it, since a geyser's pace drifts. */
-export function usualGaps(gaps: readonly number[]): number[] {
+function usualGaps(gaps: readonly number[]): number[] {
   const {count, stride} = NEIGHBOURS;
   const usual = new Array<number>(gaps.length).fill(0);
   for (let end = gaps.length; end > 0; end -= stride) {
@@ -85,12 +89,9 @@ function withoutRepeats(eruptions: readonly Eruption[]): Eruption[] {
       gaps[index - 1] ?? Infinity,
       gaps[index + 1] ?? Infinity,
     );
-    return gap > Math.min(REPEAT.within, REPEAT.share * beside);
+    return gap > repeatLimit(beside);
   });
-  const limit =
-    ordinary.length > 0
-      ? Math.min(REPEAT.within, REPEAT.share * usualGap(ordinary))
-      : 0;
+  const limit = ordinary.length > 0 ? repeatLimit(usualGap(ordinary)) : 0;
   const kept: Eruption[] = [];
   for (const eruption of eruptions) {
     const previous = kept[kept.length - 1];
