@@ -2,10 +2,13 @@ import {Command} from 'commander';
 
 import {description, version} from '../../package.json';
 import {addBackupCommands} from './backup';
+import {addCurateCommand} from './curate';
 import {addExportCommand} from './export';
 import {addImportCommand} from './import';
+import {addInboxCommand} from './inbox';
 import {addPredictCommand} from './predict';
 import {addReplayCommand} from './replay';
+import {addServeCommand} from './serve';
 import {DEFAULT_DATA_DIR} from './withStore';
 
 export function createProgram(): Command {
@@ -18,9 +21,12 @@ export function createProgram(): Command {
     )
     .configureHelp({showGlobalOptions: true})
     .showHelpAfterError('Add --help for usage.');
+  addServeCommand(program);
   addImportCommand(program);
   addExportCommand(program);
   addPredictCommand(program);
+  addCurateCommand(program);
+  addInboxCommand(program);
   addBackupCommands(program);
   addReplayCommand(program);
   return program;

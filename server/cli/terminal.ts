@@ -1,3 +1,6 @@
+import type {Instant} from '../../models/time';
+import {parkClockOf, parkDayOf} from '../../rules/parkTime';
+
 /** Controls could drive the terminal, and direction marks could reorder what it shows. */
 const UNSAFE = /[^\P{Cc}\n\t]|[\u202a-\u202e\u2066-\u2069]/gu;
 
@@ -24,3 +27,6 @@ export function print(line: string): void {
 export function tell(line: string): void {
   process.stderr.write(`${printable(line)}\n`);
 }
+
+export const parkMoment = (instant: Instant): string =>
+  `${parkDayOf(instant)} ${parkClockOf(instant)}`;

@@ -71,6 +71,7 @@ const reactionsOfKind = (
 /**
  * Call it after any change to entries' comments or reactions. It sets their counts and status,
  * and sends them to phones again. Flags that a curator has reviewed no longer mark an entry.
+ * Imported history can be flagged by its source, so only a curator clears that.
  */
 export async function recountEntries(
   {db, stamp, now}: Commit,
@@ -88,6 +89,7 @@ export async function recountEntries(
           .whereRef('entryId', '=', 'entries.id'),
         status: sql`case
           when status = 'hidden' then 'hidden'
+          when status = 'flagged' and "authorId" is null then 'flagged'
           when ${reactionsOfKind(entry, 'flag').where('isReviewed', '=', 0)} >= ${LIMITS.flagsToMark} then 'flagged'
           else 'active' end`,
         updatedAt: wholeSecond(now),

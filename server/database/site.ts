@@ -5,7 +5,7 @@ import {STARTER_CATALOGUE} from '../../models/starterCatalogue';
 import type {Instant} from '../../models/time';
 import {beginCommit} from './commit';
 import {saveGeysers} from './geysers';
-import {type Db, TABLE_NAMES} from './tables';
+import type {Db} from './tables';
 
 export async function seedIfNew(db: Db, now: Instant): Promise<void> {
   if (await db.selectFrom('site').select('id').executeTakeFirst()) {
@@ -16,13 +16,6 @@ export async function seedIfNew(db: Db, now: Instant): Promise<void> {
     .values({id: 1, stamp: 0, epoch: randomUUID(), isDemo: 0})
     .execute();
   await saveGeysers(await beginCommit(db, now), STARTER_CATALOGUE);
-}
-
-/** Empties every table, the clock row included. */
-export async function clearTables(db: Db): Promise<void> {
-  for (const table of [...TABLE_NAMES].reverse()) {
-    await db.deleteFrom(table).execute();
-  }
 }
 
 /** Makes phones rebuild their mirror. */

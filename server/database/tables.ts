@@ -87,7 +87,7 @@ export interface Tables {
   sessions: {tokenHash: string; userId: string; expiresAt: Instant};
   signUps: SignUpRow;
   codes: CodeRow;
-  attempts: {key: string; count: number; expiresAt: Instant};
+  attempts: {subject: string; kind: string; count: number; expiresAt: Instant};
   curation: {
     id: string;
     stamp: Instant;
@@ -117,8 +117,8 @@ export const TABLE_KEYS: {[Name in keyof Tables]: (keyof Tables[Name])[]} = {
   receipts: ['owner', 'key'],
   sessions: ['tokenHash'],
   signUps: ['email', 'passwordHash'],
-  codes: ['email', 'purpose', 'signUp'],
-  attempts: ['key'],
+  codes: ['email', 'purpose', 'codeHash'],
+  attempts: ['subject', 'kind'],
   curation: ['id'],
   feedback: ['id'],
   events: ['id'],

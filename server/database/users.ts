@@ -1,6 +1,6 @@
 import type {User} from '../../models/account';
 import type {Instant} from '../../models/time';
-import type {Db} from './tables';
+import type {Db, UserRow} from './tables';
 
 /** Adds a confirmed account, unless its id or address is taken. With no password hash, nobody can sign in to it. */
 export async function insertUser(
@@ -14,3 +14,10 @@ export async function insertUser(
     .onConflict(conflict => conflict.doNothing())
     .execute();
 }
+
+export const findUser = (db: Db, email: string): Promise<UserRow | undefined> =>
+  db
+    .selectFrom('users')
+    .selectAll()
+    .where('email', '=', email)
+    .executeTakeFirst();

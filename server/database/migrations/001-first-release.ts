@@ -126,12 +126,14 @@ export const firstRelease: string[] = [
     "signUp" text not null,
     "codeHash" text not null,
     "expiresAt" bigint not null,
-    primary key (email, purpose, "signUp"))`,
+    primary key (email, purpose, "codeHash"))`,
 
   `create table attempts (
-    key text not null primary key,
+    subject text not null,
+    kind text not null,
     count integer not null,
-    "expiresAt" bigint not null)`,
+    "expiresAt" bigint not null,
+    primary key (subject, kind))`,
 
   `create table curation (
     id text not null primary key,

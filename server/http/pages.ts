@@ -1,0 +1,38 @@
+import {z} from 'zod';
+
+import {packEntries} from '../../models/packedEntries';
+import {
+  answerHeadSchema,
+  packedRowsSchema,
+  type Rows,
+} from '../../models/pages';
+import {plainEntries, plainRowsSchema} from '../reading/plain';
+
+export const formatSchema = z.enum(['plain', 'packed']).default('plain');
+
+export const JSON_TYPE = 'application/json; charset=utf-8';
+
+interface PageAnswer {
+  /** Both encodings, for the API's description. */
+  schema: z.ZodType;
+  /** JSON, to be sent as it is. */
+  encode(page: Rows, format: z.output<typeof formatSchema>): string;
+}
+
+/** The answer of a route that carries rows, with `fields` beside them. */
+export function pageAnswer(fields: z.ZodRawShape): PageAnswer {
+  const head = z.object({...answerHeadSchema.shape, ...fields});
+  const plain: z.ZodType = head.extend(plainRowsSchema.shape);
+  const packed = head.extend(packedRowsSchema.shape);
+  // Packed columns are ready for JSON, and checking each of their numbers would be slow.
+  const aroundPacked: z.ZodType = packed.extend({entries: z.unknown()});
+  return {
+    schema: z.union([plain, packed]),
+    encode: (page, format) =>
+      JSON.stringify(
+        format === 'packed'
+          ? aroundPacked.encode({...page, entries: packEntries(page.entries)})
+          : plain.encode({...page, ...plainEntries(page)}),
+      ),
+  };
+}

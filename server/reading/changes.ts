@@ -1,0 +1,135 @@
+import {type Expression, sql, type SqlBool} from 'kysely';
+
+import type {AnswerHead, Rows, Site} from '../../models/pages';
+import {DAY, type Instant, type Span} from '../../models/time';
+import {userOfToken} from '../accounts/sessions';
+import {readGeysers} from '../database/geysers';
+import {readSite} from '../database/site';
+import type {Store} from '../database/store';
+import type {Db} from '../database/tables';
+import {
+  type Matching,
+  NO_ROWS,
+  readHead,
+  readPredictions,
+  readWholeEntries,
+} from './rows';
+
+/** How many changed rows one request passes over for a phone that does not hold them. */
+export const SCAN_LIMIT = 50_000;
+
+export interface ChangesRequest {
+  since?: Instant;
+  /** Left out, every change is wanted. */
+  held?: Span[];
+  limit: number;
+  token?: string;
+}
+
+type Changes = Rows & {cursor: Instant};
+export type ChangesPage = AnswerHead & Changes & {hasMore: boolean; site: Site};
+
+type Synced = 'entries' | 'predictions' | 'tombstones';
+
+const isHeld = (column: string, held: Span[]): Expression<SqlBool>[] =>
+  held.map(
+    ({from, to}) =>
+      sql`(${sql.ref(column)} >= ${from} and ${sql.ref(column)} < ${to})`,
+  );
+
+async function readStart(db: Db, head: AnswerHead): Promise<Changes> {
+  return {
+    ...NO_ROWS,
+    geysers: await readGeysers(db),
+    predictions: await readPredictions(
+      db
+        .selectFrom('predictions')
+        .where('windowEnd', '>', head.serverTime - DAY),
+    ),
+    cursor: head.asOf,
+  };
+}
+
+async function readAfter(
+  db: Db,
+  since: Instant,
+  {held, limit, token}: ChangesRequest,
+  {asOf, serverTime: now}: AnswerHead,
+): Promise<Changes> {
+  const userId = (await userOfToken(db, token, now))?.id;
+  let until = asOf;
+
+  const changed = <Table extends Synced>(table: Table) =>
+    (db.selectFrom(table) as Matching<Synced>)
+      .where('stamp', '>', since)
+      .where('stamp', '<=', until) as Matching<Table>;
+  const wantedEntries = () =>
+    held
+      ? changed('entries').where(({eb, or}) =>
+          or([
+            ...isHeld('time', held),
+            // An edit may have moved it out of a held span.
+            eb('rev', '>', 1),
+            ...(userId ? [eb('authorId', '=', userId)] : []),
+          ]),
+        )
+      : changed('entries');
+  const wantedPredictions = () =>
+    held
+      ? changed('predictions').where(({eb, or}) =>
+          or([...isHeld('centre', held), eb('windowEnd', '>=', now)]),
+        )
+      : changed('predictions');
+
+  /** Ends the page with the commit that holds the last of `count` rows. */
+  async function endAfter<Table extends Synced>(
+    count: number,
+    rows: Matching<Table>,
+  ): Promise<void> {
+    const last = await (rows as Matching<Synced>)
+      .select('stamp')
+      .orderBy('stamp')
+      .limit(1)
+      .offset(count - 1)
+      .executeTakeFirst();
+    until = last?.stamp ?? until;
+  }
+  await endAfter(limit, changed('tombstones'));
+  if (held) {
+    await endAfter(SCAN_LIMIT, changed('predictions'));
+    await endAfter(SCAN_LIMIT, changed('entries'));
+  }
+  await endAfter(limit, wantedPredictions());
+  await endAfter(limit, wantedEntries());
+
+  return {
+    geysers: await readGeysers(db, {after: since, until}),
+    ...(await readWholeEntries(db, wantedEntries(), userId)),
+    predictions: await readPredictions(wantedPredictions()),
+    deleted: await changed('tombstones').select(['kind', 'id']).execute(),
+    cursor: until,
+  };
+}
+
+/** A page of `/sync`. It never splits a commit. */
+export function readChanges(
+  store: Store,
+  request: ChangesRequest,
+): Promise<ChangesPage> {
+  return store.read(async db => {
+    const {since} = request;
+    const head = await readHead(db, store.now());
+    let changes: Changes = {...NO_ROWS, cursor: head.asOf};
+    if (since === undefined) {
+      changes = await readStart(db, head);
+    } else if (since < head.asOf) {
+      changes = await readAfter(db, since, request, head);
+    }
+    return {
+      ...head,
+      ...changes,
+      hasMore: changes.cursor < head.asOf,
+      site: await readSite(db),
+    };
+  });
+}

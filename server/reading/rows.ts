@@ -1,0 +1,145 @@
+import type {SelectQueryBuilder} from 'kysely';
+
+import type {Comment, Entry, Reaction} from '../../models/entry';
+import type {AnswerHead, Rows} from '../../models/pages';
+import type {Prediction} from '../../models/prediction';
+import type {Instant} from '../../models/time';
+import {inChunks} from '../database/chunks';
+import {entryOfRow} from '../database/entries';
+import type {Db, EntryRow, Tables} from '../database/tables';
+
+/** A query that has its conditions and no columns yet. */
+export type Matching<Table extends keyof Tables> = SelectQueryBuilder<
+  Tables,
+  Table,
+  object
+>;
+
+export const NO_ROWS: Rows = {
+  geysers: [],
+  entries: [],
+  comments: [],
+  reactions: [],
+  predictions: [],
+  deleted: [],
+};
+
+export async function readHead(db: Db, now: Instant): Promise<AnswerHead> {
+  const {epoch, stamp} = await db
+    .selectFrom('site')
+    .select(['epoch', 'stamp'])
+    .executeTakeFirstOrThrow();
+  return {epoch, asOf: stamp, serverTime: now};
+}
+
+/** A hidden entry keeps its place, and loses its text and links. */
+export function publicEntry(row: EntryRow): Entry {
+  const entry = entryOfRow(row);
+  return entry.status === 'hidden'
+    ? {...entry, text: null, attachments: []}
+    : entry;
+}
+
+async function commentsOn(db: Db, rows: EntryRow[]): Promise<Comment[]> {
+  const ids = rows
+    .filter(row => row.commentCount > 0 && row.status !== 'hidden')
+    .map(row => row.id);
+  const found: Comment[][] = [];
+  for (const chunk of inChunks(ids)) {
+    found.push(
+      await db
+        .selectFrom('comments')
+        .selectAll()
+        .where('entryId', 'in', chunk)
+        .orderBy('time')
+        .orderBy('id')
+        .execute(),
+    );
+  }
+  return found.flat();
+}
+
+export const reactionsBy = (
+  db: Db,
+  userId: string,
+): SelectQueryBuilder<Tables, 'reactions', Reaction> =>
+  db
+    .selectFrom('reactions')
+    .select(['entryId', 'userId', 'kind', 'reason'])
+    .where('userId', '=', userId);
+
+async function ownReactionsTo(
+  db: Db,
+  rows: EntryRow[],
+  userId: string,
+): Promise<Reaction[]> {
+  const ids = rows
+    .filter(row => row.confirmCount + row.flagCount > 0)
+    .map(row => row.id);
+  const found: Reaction[] = [];
+  for (const chunk of inChunks(ids)) {
+    found.push(
+      ...(await reactionsBy(db, userId)
+        .where('entryId', 'in', chunk)
+        .execute()),
+    );
+  }
+  return found;
+}
+
+/** The entries in time order, each with all its comments and the caller's own reaction. */
+export async function readWholeEntries(
+  db: Db,
+  matching: Matching<'entries'>,
+  userId: string | undefined,
+): Promise<Pick<Rows, 'entries' | 'comments' | 'reactions'>> {
+  // Sorted here, since `order by` could tempt the planner away from the condition's index.
+  const rows = (await matching.selectAll().execute()).sort(
+    (a, b) => a.time - b.time,
+  );
+  return {
+    entries: rows.map(publicEntry),
+    comments: await commentsOn(db, rows),
+    reactions: userId ? await ownReactionsTo(db, rows, userId) : [],
+  };
+}
+
+export async function readPredictions(
+  matching: Matching<'predictions'>,
+): Promise<Prediction[]> {
+  const rows = await matching
+    .select([
+      'geyserId',
+      'windowStart',
+      'centre',
+      'windowEnd',
+      'computedAt',
+      'basisCount',
+    ])
+    .execute();
+  return rows
+    .sort((a, b) => a.centre - b.centre)
+    .map(row => ({...row, source: 'nps'}));
+}
+
+/** The present state of these entries, whether alive or deleted. */
+export async function readNamedEntries(
+  db: Db,
+  ids: string[],
+  userId: string | undefined,
+): Promise<Rows> {
+  if (ids.length === 0) {
+    return NO_ROWS;
+  }
+  const named = db.selectFrom('entries').where('id', 'in', ids);
+  return {
+    ...NO_ROWS,
+    ...(await readWholeEntries(db, named, userId)),
+    deleted: await db
+      .selectFrom('tombstones')
+      .select(['kind', 'id'])
+      .where('id', 'in', ids)
+      .where('kind', '=', 'entry')
+      .execute(),
+  };
+}
