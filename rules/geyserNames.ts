@@ -2,9 +2,10 @@ const MAX_ID_LENGTH = 80;
 
 const wordsOf = (name: string): string[] =>
   name
-    .normalize('NFD')
+    .replace(/['`´‘’ʼ]/g, '')
+    .normalize('NFKD')
     .toLowerCase()
-    .replace(/[\u0300-\u036f'`´‘’ʼ]/g, '')
+    .replace(/[\u0300-\u036f]/g, '')
     .replace(/&/g, ' and ')
     .match(/[a-z0-9]+/g) ?? [];
 

@@ -8,9 +8,9 @@ const ROWS_PER_PAGE = 1000;
 export async function* tablePages<Name extends keyof Tables>(
   db: Db,
   table: Name,
-  keys: (keyof Tables[Name])[],
+  keys: string[],
 ): AsyncGenerator<Tables[Name][]> {
-  const order = sql.join(keys.map(key => sql.id(String(key))));
+  const order = sql.join(keys.map(key => sql.id(key)));
   let after = sql``;
   for (;;) {
     const {rows} = await sql<
@@ -22,7 +22,7 @@ export async function* tablePages<Name extends keyof Tables>(
       return;
     }
     yield rows;
-    const last = rows[rows.length - 1];
-    after = sql`where (${order}) > (${sql.join(keys.map(key => last[key]))})`;
+    const last = new Map(Object.entries(rows[rows.length - 1]));
+    after = sql`where (${order}) > (${sql.join(keys.map(key => last.get(key)))})`;
   }
 }

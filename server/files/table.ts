@@ -1,4 +1,4 @@
-import {pipeline} from 'node:stream';
+import {finished} from 'node:stream/promises';
 
 import {CsvError, parse} from 'csv-parse';
 
@@ -49,7 +49,7 @@ function findHeader<Column extends string>(
     .sort((a, b) => a.columns.missing.length - b.columns.missing.length);
   if (best.columns.missing.length > 0) {
     throw new Error(
-      `The file has no header row with these columns: ${layout.required.join(', ')}. Missing: ${best.columns.missing.join(', ')}.`,
+      `The file does not start as JSON, and has no header row with these columns: ${layout.required.join(', ')}. Missing: ${best.columns.missing.join(', ')}.`,
     );
   }
   return best;
@@ -123,22 +123,38 @@ export async function* tableRows<Column extends string>(
     return {place, value: cellsOf(values, header.columns)};
   }
 
-  const parser = parse<FileRow<Cells<Column>>, string[]>({
+  const ready: FileRow<Cells<Column>>[] = [];
+  const parser = parse({
     delimiter: header.delimiter,
     record_delimiter: ['\r\n', '\n', '\r'],
     ltrim: header.delimiter !== '\t',
     relax_column_count: true,
     relax_quotes: true,
     max_record_size: MAX_ROW_LENGTH,
-    on_record: toRow,
+    // Rows are taken here, since a stream drops those that it holds when a later one fails.
+    on_record(values) {
+      const row = toRow(values);
+      if (row) {
+        ready.push(row);
+      }
+      return null;
+    },
   });
+  // The failure is read from `errored`.
+  parser.resume().on('error', () => {});
   try {
-    // A failure anywhere in the pipeline comes out of the parser.
-    yield* pipeline(
-      chunksOf({head: head.slice(header.offset), rest}),
-      parser,
-      () => {},
-    );
+    for await (const chunk of chunksOf({
+      head: head.slice(header.offset),
+      rest,
+    })) {
+      await new Promise(written => parser.write(chunk, written));
+      yield* ready.splice(0);
+      if (parser.errored) {
+        throw parser.errored;
+      }
+    }
+    await finished(parser.end());
+    yield* ready;
   } catch (cause) {
     throw cause instanceof CsvError
       ? new Error(
