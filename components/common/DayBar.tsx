@@ -6,11 +6,14 @@ import type {ParkDay} from '../../models/time';
 import {addDays, isPhoneOnParkTime, startOfDay} from '../../rules/parkTime';
 import {sizes, space} from '../../stylesheets';
 import {Button, IconButton} from './Button';
+import {DateTimeDialog} from './DateTimeDialog';
 import {formatDay, nameDay} from './formatTime';
 import {Icon} from './Icon';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
 import {useToday} from './useNow';
+
+const FIRST_DAY = '1870-01-01';
 
 export interface DayChoice {
   day: ParkDay;
@@ -41,12 +44,14 @@ export function DayBar({
   lastDay = today,
 }: DayBarProps): ReactElement {
   const {t} = useTranslation();
+  const [picking, setPicking] = useState(false);
   const name = nameDay(day, today, 'short');
   const date = formatDay(day, 'full');
   return (
     <View style={styles.bar}>
       <Touchable
         aria-label={t('common.day.chosen', {day: `${name}, ${date}`})}
+        onPress={() => setPicking(true)}
         style={styles.day}>
         <View style={styles.name}>
           <Text variant="title" role="none" style={styles.shrink}>
@@ -78,6 +83,16 @@ export function DayBar({
         label={t('common.day.next')}
         disabled={day >= lastDay}
         onPress={() => choose(addDays(day, 1))}
+      />
+      <DateTimeDialog
+        mode="date"
+        visible={picking}
+        title={t('common.day.choose')}
+        value={day}
+        min={FIRST_DAY}
+        max={lastDay}
+        onPick={choose}
+        onDismiss={() => setPicking(false)}
       />
     </View>
   );

@@ -1,0 +1,149 @@
+import {useScrollToTop} from '@react-navigation/native';
+import {type ReactElement, useCallback, useMemo, useRef} from 'react';
+import {useTranslation} from 'react-i18next';
+import {FlatList, RefreshControl, StyleSheet} from 'react-native';
+
+import type {ParkDay} from '../../models/time';
+import {space, useTheme} from '../../stylesheets';
+import {QueryFallback} from '../common/EmptyState';
+import {Text} from '../common/Text';
+import {useGeyserName, useGeysers} from '../common/useGeysers';
+import {useSyncNow} from '../common/useSyncNow';
+import {EmptyDay, MissingData} from './EmptyDay';
+import {
+  type DayRow,
+  type DayView,
+  isEntry,
+  keyOfRow,
+  type Order,
+  summaryRows,
+  timelineRows,
+} from './rows';
+import {SummaryRow} from './SummaryRow';
+import {TimelineRow} from './TimelineRow';
+import {useDayLog} from './useDayLog';
+import {type Saved, useScrollToSaved} from './useScrollToSaved';
+
+const FIRST_ROWS = 7;
+
+interface DayListProps {
+  day: ParkDay;
+  today: ParkDay;
+  view: DayView;
+  order: Order;
+  saved: Saved | null;
+  header: ReactElement;
+}
+
+export function DayList({
+  day,
+  today,
+  view,
+  order,
+  saved,
+  header,
+}: DayListProps): ReactElement {
+  const {t} = useTranslation();
+  const {colors} = useTheme();
+  const syncNow = useSyncNow();
+  const nameOf = useGeyserName();
+  const catalogue = useGeysers();
+  const query = useDayLog(day);
+  const log = catalogue && query.data;
+  // The day before stays on screen until the chosen one has been read.
+  const shownDay = log?.day ?? day;
+  const isToday = shownDay === today;
+
+  const rows = useMemo(() => {
+    if (!log || !catalogue) {
+      return [];
+    }
+    return view === 'timeline'
+      ? timelineRows(log, order)
+      : summaryRows(log, catalogue, order, isToday);
+  }, [log, catalogue, view, order, isToday]);
+
+  const list = useRef<FlatList<DayRow>>(null);
+  useScrollToTop(list);
+  const scrolling = useScrollToSaved(list, rows, saved);
+
+  const renderRow = useCallback(
+    ({item}: {item: DayRow}) =>
+      isEntry(item) ? (
+        <TimelineRow
+          entry={item}
+          name={nameOf(item.geyserId)}
+          justSaved={item.id === saved?.entryId}
+        />
+      ) : (
+        <SummaryRow
+          summary={item}
+          name={nameOf(item.geyserId)}
+          day={shownDay}
+          isToday={isToday}
+        />
+      ),
+    [nameOf, saved, shownDay, isToday],
+  );
+
+  return (
+    <FlatList
+      ref={list}
+      testID="day-list"
+      strictMode
+      data={rows}
+      keyExtractor={keyOfRow}
+      renderItem={renderRow}
+      initialNumToRender={FIRST_ROWS}
+      maxToRenderPerBatch={5}
+      windowSize={5}
+      contentContainerStyle={styles.content}
+      {...scrolling}
+      refreshControl={
+        <RefreshControl
+          refreshing={syncNow.busy}
+          onRefresh={() => void syncNow.run()}
+          tintColor={colors.accent}
+          colors={[colors.accent]}
+          progressBackgroundColor={colors.panel}
+        />
+      }
+      ListHeaderComponent={
+        <>
+          {header}
+          {log && log.coverage !== 'whole' && rows.length > 0 && (
+            <MissingData log={log} aboveRows />
+          )}
+        </>
+      }
+      ListEmptyComponent={
+        log ? (
+          <EmptyDay log={log} isToday={isToday} />
+        ) : (
+          <QueryFallback query={query} />
+        )
+      }
+      ListFooterComponent={
+        log && rows.length > 0 ? (
+          <Text variant="detail" centred style={styles.totals}>
+            {t('activity.eruptions', {
+              count: log.geysers.reduce(
+                (sum, {eruptionCount}) => sum + eruptionCount,
+                0,
+              ),
+            })}
+            {' · '}
+            {t('activity.geysers', {count: log.geysers.length})}
+            {' · '}
+            {t('activity.entries', {count: log.entries.length})}
+          </Text>
+        ) : null
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {flexGrow: 1},
+  totals: {padding: space.edge},
+});

@@ -1,0 +1,122 @@
+import {memo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+
+import type {ShownEntry} from '../../models/views';
+import {parkClockOf} from '../../rules/parkTime';
+import {space, themedStyles} from '../../stylesheets';
+import {formatDuration} from '../common/formatTime';
+import {Icon, type IconName} from '../common/Icon';
+import {SyncMark} from '../common/Mark';
+import {Text, type Tone} from '../common/Text';
+import {observerOf, typeOf} from '../entryDetail/entryWords';
+import {StatusMark} from '../entryDetail/StatusMark';
+import {useAppNavigation} from '../navigation/useAppNavigation';
+import {PeekRow} from './PeekRow';
+
+interface TallyProps {
+  icon: IconName;
+  tone: Tone;
+  count: number;
+  label: string;
+}
+
+function Tally({icon, tone, count, label}: TallyProps) {
+  const styles = useStyles();
+  return (
+    <View role="img" aria-label={label} style={styles.tally}>
+      <Icon name={icon} tone={tone} size={16} />
+      <Text variant="label" tone={tone}>
+        {count}
+      </Text>
+    </View>
+  );
+}
+
+interface TimelineRowProps {
+  entry: ShownEntry;
+  name: string;
+  justSaved: boolean;
+}
+
+export const TimelineRow = memo(function TimelineRow({
+  entry,
+  name,
+  justSaved,
+}: TimelineRowProps) {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const navigation = useAppNavigation();
+  const {id, durationSec, uncertaintyMin, confirmCount, attachments} = entry;
+  const facts = [
+    typeOf(entry),
+    durationSec && formatDuration(durationSec),
+    observerOf(entry),
+  ];
+  return (
+    <PeekRow
+      testID={`entry-${id}`}
+      entryId={id}
+      style={[styles.row, justSaved && styles.justSaved]}
+      onPress={() => navigation.navigate('EntryDetail', {entryId: id})}>
+      <View style={styles.when}>
+        <Text
+          variant="figure"
+          tone={entry.kind === 'note' ? 'quiet' : 'accent'}
+          style={styles.clock}>
+          {parkClockOf(entry.time)}
+        </Text>
+        {uncertaintyMin > 0 && (
+          <Text variant="caption">
+            {t('common.time.uncertainty', {minutes: uncertaintyMin})}
+          </Text>
+        )}
+      </View>
+      <View style={styles.fill}>
+        <Text
+          variant="rowTitle"
+          tone={entry.status === 'hidden' ? 'quiet' : 'text'}>
+          {name}
+        </Text>
+        <Text variant="detail" numberOfLines={2}>
+          {facts.filter(Boolean).join(' · ')}
+        </Text>
+        {entry.text ? (
+          <Text variant="detail" tone="text" numberOfLines={2}>
+            {entry.text}
+          </Text>
+        ) : null}
+      </View>
+      <View style={styles.figures}>
+        <SyncMark state={entry.syncState} />
+        {entry.status !== 'active' && <StatusMark status={entry.status} />}
+        {confirmCount > 0 && (
+          <Tally
+            icon="check-circle-outline"
+            tone="success"
+            count={confirmCount}
+            label={t('activity.confirmations', {count: confirmCount})}
+          />
+        )}
+        {attachments.length > 0 && (
+          <Tally
+            icon="image-outline"
+            tone="quiet"
+            count={attachments.length}
+            label={t('activity.links', {count: attachments.length})}
+          />
+        )}
+      </View>
+    </PeekRow>
+  );
+});
+
+const useStyles = themedStyles(colors => ({
+  row: {alignItems: 'flex-start'},
+  justSaved: {backgroundColor: colors.panel},
+  when: {minWidth: 60},
+  clock: {marginTop: -3},
+  fill: {flex: 1},
+  figures: {alignItems: 'flex-end', gap: space.xs},
+  tally: {flexDirection: 'row', alignItems: 'center', gap: 2},
+}));

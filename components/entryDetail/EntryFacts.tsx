@@ -1,0 +1,81 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+
+import {parkClockOf} from '../../rules/parkTime';
+import {space} from '../../stylesheets';
+import {formatDuration, formatLength} from '../common/formatTime';
+import {SyncMark} from '../common/Mark';
+import {Text} from '../common/Text';
+import {observerOf, timeCaptionsOf, typeOf} from './entryWords';
+import {StatusMark} from './StatusMark';
+import type {EntryRecord} from './useEntry';
+
+function Fact({label, value}: {label: string; value: string}): ReactElement {
+  return (
+    <View accessible style={styles.fact}>
+      <Text variant="label">{label}</Text>
+      <Text>{value}</Text>
+    </View>
+  );
+}
+
+interface EntryFactsProps {
+  record: EntryRecord;
+  /** The popup's form: it has the time, and leaves out the status. */
+  withTime?: boolean;
+}
+
+export function EntryFacts({
+  record: {entry, sincePrevious},
+  withTime,
+}: EntryFactsProps): ReactElement {
+  const {t} = useTranslation(undefined, {keyPrefix: 'entry.facts'});
+  return (
+    <View style={styles.grid}>
+      {withTime && (
+        <Fact
+          label={t('time')}
+          value={[parkClockOf(entry.time), ...timeCaptionsOf(entry)].join(' ')}
+        />
+      )}
+      <Fact label={t('type')} value={typeOf(entry)} />
+      {entry.kind === 'eruption' && (
+        <Fact
+          label={t('duration')}
+          value={
+            entry.durationSec
+              ? formatDuration(entry.durationSec)
+              : t('notTimed')
+          }
+        />
+      )}
+      <Fact label={t('observer')} value={observerOf(entry)} />
+      <Fact label={t('confirmations')} value={String(entry.confirmCount)} />
+      <Fact
+        label={t('sincePrevious')}
+        value={
+          sincePrevious === null ? t('unknown') : formatLength(sincePrevious)
+        }
+      />
+      {!withTime && (
+        <View accessible style={styles.fact}>
+          <Text variant="label">{t('status')}</Text>
+          <View style={styles.marks}>
+            <StatusMark status={entry.status} />
+            <SyncMark state={entry.syncState} showSynced />
+          </View>
+        </View>
+      )}
+      {!withTime && entry.flagCount > 0 && (
+        <Fact label={t('flags')} value={String(entry.flagCount)} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: {flexDirection: 'row', flexWrap: 'wrap', rowGap: space.sm},
+  fact: {width: '50%', paddingRight: space.xs},
+  marks: {flexDirection: 'row', flexWrap: 'wrap', gap: space.xs, marginTop: 2},
+});

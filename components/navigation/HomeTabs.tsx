@@ -1,0 +1,41 @@
+import {
+  type BottomTabBarProps,
+  type BottomTabNavigationOptions,
+  createBottomTabNavigator,
+} from '@react-navigation/bottom-tabs';
+import type {ReactElement} from 'react';
+import {enableScreens} from 'react-native-screens';
+
+import {ActivityScreen} from '../activity';
+import {ForYouScreen} from '../forYou';
+import {GeysersScreen} from '../geysers';
+import {PredictionsScreen} from '../predictions';
+import {WebcamScreen} from '../webcam';
+import {TabHeader} from './Header';
+import type {TabRoutes} from './routes';
+import {TabBar} from './TabBar';
+
+// The default on phones. In the browser it takes hidden tabs out of the keyboard's reach.
+enableScreens();
+
+const Tabs = createBottomTabNavigator<TabRoutes>();
+
+const OPTIONS: BottomTabNavigationOptions = {
+  header: ({options}) => <TabHeader right={options.headerRight} />,
+};
+
+const renderTabBar = (props: BottomTabBarProps): ReactElement => (
+  <TabBar {...props} />
+);
+
+export function HomeTabs(): ReactElement {
+  return (
+    <Tabs.Navigator screenOptions={OPTIONS} tabBar={renderTabBar}>
+      <Tabs.Screen name="Activity" component={ActivityScreen} />
+      <Tabs.Screen name="ForYou" component={ForYouScreen} />
+      <Tabs.Screen name="Geysers" component={GeysersScreen} />
+      <Tabs.Screen name="Predictions" component={PredictionsScreen} />
+      <Tabs.Screen name="Webcam" component={WebcamScreen} />
+    </Tabs.Navigator>
+  );
+}

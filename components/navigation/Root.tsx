@@ -1,0 +1,72 @@
+import {
+  type InitialState,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
+import {type ReactElement, useEffect, useRef} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useStore} from 'zustand';
+
+import type {Services} from '../../services/createServices';
+import {darkTheme, lightTheme, useTheme} from '../../stylesheets';
+import {navigationThemeOf} from '../../stylesheets/libraryThemes';
+import {useServices} from '../common/useServices';
+import {CrashBoundary} from '../crash/CrashBoundary';
+import {AppStack} from './AppStack';
+import {Providers} from './Providers';
+import type {StackRoutes, TabRoutes} from './routes';
+
+const lightNavigation = navigationThemeOf(lightTheme);
+const darkNavigation = navigationThemeOf(darkTheme);
+
+interface NavigationProps {
+  initialState?: InitialState;
+}
+
+function Navigation({initialState}: NavigationProps): ReactElement {
+  const {t} = useTranslation();
+  const {dark} = useTheme();
+  const services = useServices();
+  const onboarded = useStore(services.settings.store, now => now.onboarded);
+  const container = useNavigationContainerRef<StackRoutes & TabRoutes>();
+  const lastViewed = useRef<string>(undefined);
+
+  useEffect(() => {
+    if (onboarded) {
+      services.start();
+    }
+  }, [onboarded, services]);
+
+  function noteScreenView(): void {
+    const route = container.getCurrentRoute();
+    if (route && route.key !== lastViewed.current) {
+      lastViewed.current = route.key;
+      services.telemetry.screenViewed(route.name);
+    }
+  }
+
+  return (
+    <NavigationContainer
+      ref={container}
+      initialState={initialState}
+      theme={dark ? darkNavigation : lightNavigation}
+      documentTitle={{formatter: () => t('common.appName')}}
+      onReady={noteScreenView}
+      onStateChange={noteScreenView}>
+      <AppStack onboarded={onboarded} />
+    </NavigationContainer>
+  );
+}
+
+export function Root({
+  services,
+  initialState,
+}: NavigationProps & {services: Services}): ReactElement {
+  return (
+    <Providers services={services}>
+      <CrashBoundary>
+        <Navigation initialState={initialState} />
+      </CrashBoundary>
+    </Providers>
+  );
+}

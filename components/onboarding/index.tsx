@@ -1,0 +1,38 @@
+import {type ReactElement, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import type {Settings} from '../../models/settings';
+import {flashError} from '../common/flash';
+import {useServices} from '../common/useServices';
+import {FirstDownload} from './FirstDownload';
+import {LocationRequest} from './LocationRequest';
+import {Welcome} from './Welcome';
+
+type Step = 'welcome' | 'download' | 'location';
+
+export function OnboardingScreen(): ReactElement {
+  const {t} = useTranslation();
+  const {settings} = useServices();
+  const [step, setStep] = useState<Step>('welcome');
+
+  function save(patch: Partial<Settings>): void {
+    settings
+      .update(patch)
+      .catch(() => flashError(t('problems.storage_failed')));
+  }
+
+  switch (step) {
+    case 'welcome':
+      return (
+        <Welcome
+          onChange={save}
+          onDownload={() => setStep('download')}
+          onSkip={() => setStep('location')}
+        />
+      );
+    case 'download':
+      return <FirstDownload onDone={() => setStep('location')} />;
+    case 'location':
+      return <LocationRequest onDone={() => save({onboarded: true})} />;
+  }
+}
