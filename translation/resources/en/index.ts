@@ -6,6 +6,8 @@ import {entry} from './entry';
 import {navigation} from './navigation';
 import {onboarding} from './onboarding';
 import {logging} from './logging';
+import {forYou, geysers} from './geysers';
+import {predictions} from './predictions';
 import {problems} from './problems';
 import {queue} from './queue';
 import {crash} from './crash';
@@ -28,6 +30,9 @@ export const en = {
   navigation,
   onboarding,
   logging,
+  forYou,
+  geysers,
+  predictions,
   problems,
   queue,
 };

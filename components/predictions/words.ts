@@ -1,0 +1,69 @@
+import {t} from 'i18next';
+
+import type {AdjustedEstimate, Phased} from '../../models/forecast';
+import type {Estimate} from '../../models/prediction';
+import {DAY, type Instant, MINUTE, SECOND} from '../../models/time';
+import {parkClockOf, parkDayOf} from '../../rules/parkTime';
+import {
+  formatDuration,
+  formatFromNow,
+  formatLength,
+  formatMoment,
+  nameDay,
+} from '../common/formatTime';
+
+/** Parts of one line of details. */
+export const joinParts = (...parts: (string | false | null)[]): string =>
+  parts.filter(Boolean).join(' · ');
+
+/** "14:20–14:40". Clocks alone would be ambiguous in a window of half a day or more, so that names its days. */
+export function windowWords(
+  {windowStart, windowEnd}: Estimate,
+  now: Instant,
+): string {
+  const write = (time: Instant): string =>
+    windowEnd - windowStart < DAY / 2
+      ? parkClockOf(time)
+      : formatMoment(time, now);
+  return t('predictions.range', {
+    from: write(windowStart),
+    to: write(windowEnd),
+  });
+}
+
+/** The day's name, or null when it is today. */
+export function otherDayName(time: Instant, now: Instant): string | null {
+  const [day, today] = [parkDayOf(time), parkDayOf(now)];
+  return day === today ? null : nameDay(day, today, 'short');
+}
+
+/** "in 25 min" while the centre is ahead, and otherwise where the estimate stands. */
+export function phaseWords(
+  {phase, centre}: Phased<Estimate>,
+  now: Instant,
+): string {
+  return phase === 'ahead' || (phase === 'due' && centre > now)
+    ? formatFromNow(centre, now)
+    : t(`predictions.phase.${phase}`);
+}
+
+export const reasonWords = ({reason, missed}: AdjustedEstimate): string =>
+  reason === 'missed'
+    ? t('predictions.missed', {count: missed})
+    : t(`predictions.reason.${reason}`);
+
+export const basisWords = (
+  {basisCount}: Estimate,
+  computedAt: Instant,
+  now: Instant,
+): string =>
+  joinParts(
+    t('predictions.computed', {time: formatMoment(computedAt, now)}),
+    basisCount > 0 && t('predictions.basis', {count: basisCount}),
+  );
+
+/** A length of time, with its seconds while they still matter. */
+export const lengthWords = (length: number): string =>
+  length < 10 * MINUTE
+    ? formatDuration(Math.round(length / SECOND))
+    : formatLength(length);
