@@ -1,5 +1,10 @@
 import type {Answer, Request} from '../support/transport';
-import {NO_SIGNAL, PORTAL_PAGE, TIMED_OUT} from '../support/transport';
+import {
+  NO_SIGNAL,
+  PORTAL_PAGE,
+  refusalAnswer,
+  TIMED_OUT,
+} from '../support/transport';
 import type {Random} from '../support/random';
 
 interface Flight {
@@ -9,14 +14,6 @@ interface Flight {
   resolve(answer: Answer): void;
   reject(error: Error): void;
 }
-
-const refusal = (status: number, headers = {}): Answer => ({
-  status,
-  headers,
-  body: JSON.stringify({
-    error: {code: 'server_trouble', message: 'Try later.'},
-  }),
-});
 
 /** Holds every request and answer until the simulation moves it, so that a seed fixes the whole order. */
 export class Network {
@@ -82,8 +79,8 @@ export class Network {
         },
       ],
       [1, () => resolve(PORTAL_PAGE)],
-      [1, () => resolve(refusal(500))],
-      [1, () => resolve(refusal(429, {'retry-after': '20'}))],
+      [1, () => resolve(refusalAnswer(500))],
+      [1, () => resolve(refusalAnswer(429, {'retry-after': '20'}))],
     ])();
   }
 

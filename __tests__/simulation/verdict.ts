@@ -25,9 +25,10 @@ export async function readServer(db: Db) {
   const entries = await db.selectFrom('entries').selectAll().execute();
   return {
     entries: new Map(entries.map(row => [row.id, entryOfRow(row)])),
-    comments: await db.selectFrom('comments').selectAll().execute(),
-    reactions: await db.selectFrom('reactions').selectAll().execute(),
-    feedback: await db.selectFrom('feedback').select('text').execute(),
+    // Copied, since under Jest a native module's arrays never equal the test's own.
+    comments: [...(await db.selectFrom('comments').selectAll().execute())],
+    reactions: [...(await db.selectFrom('reactions').selectAll().execute())],
+    feedback: [...(await db.selectFrom('feedback').select('text').execute())],
   };
 }
 type Server = Awaited<ReturnType<typeof readServer>>;

@@ -48,3 +48,20 @@ export const adapterFor =
     });
     return {status, statusText: '', headers, data: body, config};
   };
+
+export const refusalAnswer = (status: number, headers = {}): Answer => ({
+  status,
+  headers,
+  body: JSON.stringify({
+    error: {code: 'server_trouble', message: 'Try later.'},
+  }),
+});
+
+/** The server does its work, and the phone never hears of it. */
+export async function loseAnswer(
+  _request: Request,
+  forward: () => Promise<Answer>,
+): Promise<Answer> {
+  await forward();
+  throw TIMED_OUT;
+}

@@ -156,3 +156,15 @@ export async function createWorld(
 
 export type World = Awaited<ReturnType<typeof createWorld>>;
 export type Phone = Awaited<ReturnType<World['phone']>>;
+
+/** A fresh world for each test of the file, with Observer A signed in on a synced phone. */
+export function worldForEachTest() {
+  const current = {} as {world: World; user: User; phone: Phone};
+  beforeEach(async () => {
+    current.world = await createWorld();
+    current.user = await current.world.user();
+    current.phone = await current.world.phone({user: current.user});
+  });
+  afterEach(() => current.world.close());
+  return current;
+}
