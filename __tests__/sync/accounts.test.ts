@@ -184,3 +184,32 @@ test('a reaction made on one phone shows on the next that the user signs in on',
     syncState: 'synced',
   });
 });
+
+test("a stranger's sign-up with the same address does not set the owner's password", async () => {
+  const email = 'observer-z@example.com';
+  const [owner, stranger] = [await t.world.phone(), await t.world.phone()];
+  await owner.app.account.signUp({
+    fullName: 'Observer Z',
+    email,
+    password: 'owner password',
+  });
+  t.world.clock.time += DAY / 500;
+  await stranger.app.account.signUp({
+    fullName: 'Stranger',
+    email,
+    password: 'stranger password',
+  });
+  await owner.app.account.verify({
+    email,
+    code: t.world.server.mailedCode(email),
+  });
+
+  expect(owner.app.account.session.getState().user).toMatchObject({
+    fullName: 'Observer Z',
+  });
+  await expect(
+    stranger.app.account.signIn({email, password: 'stranger password'}),
+  ).rejects.toMatchObject({
+    problems: [{code: 'credentials_wrong'}],
+  });
+});

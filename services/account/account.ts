@@ -48,6 +48,13 @@ interface Parts {
 }
 
 export function createAccount({api, db, session, syncSoon}: Parts): Account {
+  // A stranger can sign up with the same address. The password tells the server which sign-up a code confirms.
+  let unconfirmed: SignIn | null = null;
+  const passwordFor = (email: string): string | undefined =>
+    unconfirmed?.email.trim().toLowerCase() === email.trim().toLowerCase()
+      ? unconfirmed.password
+      : undefined;
+
   async function mailCode(
     path: string,
     body: {email: string},
@@ -59,23 +66,35 @@ export function createAccount({api, db, session, syncSoon}: Parts): Account {
 
   async function enter(
     path: string,
-    body: {email: string},
+    body: Partial<ResetPassword>,
     problems: Problem[],
   ): Promise<void> {
     refuseIfAny(problems);
     await session.begin(
       await api.request({method: 'POST', path, body, answer: signedInSchema}),
     );
+    unconfirmed = null;
     syncSoon();
   }
 
   return {
     session: session.store,
-    signUp: form => mailCode('/auth/signup', form, checkSignUp(form)),
+    signUp(form) {
+      unconfirmed = form;
+      return mailCode('/auth/signup', form, checkSignUp(form));
+    },
+    signIn(form) {
+      unconfirmed = form;
+      return enter('/auth/signin', form, checkSignIn(form));
+    },
     resendCode: email => mailCode('/auth/resend', {email}, checkEmail(email)),
     requestReset: email => mailCode('/auth/forgot', {email}, checkEmail(email)),
-    verify: form => enter('/auth/verify', form, checkVerify(form)),
-    signIn: form => enter('/auth/signin', form, checkSignIn(form)),
+    verify: form =>
+      enter(
+        '/auth/verify',
+        {...form, password: passwordFor(form.email)},
+        checkVerify(form),
+      ),
     resetPassword: form => enter('/auth/reset', form, checkResetPassword(form)),
 
     async signOut() {
