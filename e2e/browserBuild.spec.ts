@@ -1,0 +1,97 @@
+import {appendFileSync, cpSync, readFileSync, writeFileSync} from 'node:fs';
+import path from 'node:path';
+
+import {expect, test, WEB_DIR} from './support';
+
+test('the app reopens offline with its fonts, and syncs by itself on reconnecting', async ({
+  device,
+  page,
+}) => {
+  await device.onboard();
+  await device.goOffline();
+  await device.restart();
+
+  await expect(
+    device.text(/Offline – showing data synced at 12:0\d/),
+  ).toBeVisible();
+  await expect
+    .poll(() =>
+      page.evaluate(() =>
+        [...document.fonts]
+          .filter(font => font.status === 'loaded')
+          .map(font => font.family)
+          .sort(),
+      ),
+    )
+    .toEqual([
+      'Barlow-Bold',
+      'Barlow-Regular',
+      'Barlow-SemiBold',
+      'MaterialDesignIcons',
+    ]);
+
+  const synced = page.waitForResponse(/\/sync\?/);
+  await device.goOnline();
+  expect((await synced).ok()).toBe(true);
+  await expect(device.text(/Offline – /)).toBeHidden();
+});
+
+test('a second tab says why it cannot start, and starts once the first is closed', async ({
+  device,
+  page,
+}) => {
+  await device.onboard();
+  const second = await device.context.newPage();
+  await second.goto('/');
+  await expect(second.getByText('already open in another tab')).toBeVisible();
+
+  await page.close();
+  await second.getByRole('button', {name: 'Try again'}).click();
+  await expect(second.getByRole('tab', {name: 'Activity'})).toBeVisible();
+});
+
+const upgradable = test.extend({
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
+  async serverOptions({}, use, testInfo) {
+    const webDir = testInfo.outputPath('web');
+    cpSync(WEB_DIR, webDir, {recursive: true});
+    await use({webDir});
+  },
+});
+
+upgradable(
+  'a new build replaces the offline copy, and keeps the data',
+  async ({device, page, serverOptions}) => {
+    await device.onboard();
+    await device.goOffline();
+
+    const file = (name: string) => path.join(serverOptions.webDir!, name);
+    appendFileSync(file('index.html'), '<meta name="build" content="next">');
+    const worker = readFileSync(file('sw.js'), 'utf8');
+    writeFileSync(
+      file('sw.js'),
+      worker.replace(/(?<="index\.html",revision:")\w+/, 'next'),
+    );
+
+    await device.goOnline();
+    await page.addInitScript(() =>
+      navigator.serviceWorker.addEventListener('controllerchange', () =>
+        console.log('updated'),
+      ),
+    );
+    const updated = page.waitForEvent(
+      'console',
+      message => message.text() === 'updated',
+    );
+    await device.restart();
+    await updated;
+
+    await device.goOffline();
+    await device.restart();
+    await expect(page.locator('meta[name=build]')).toHaveAttribute(
+      'content',
+      'next',
+    );
+    await expect(device.text(/Offline – showing data synced at/)).toBeVisible();
+  },
+);
