@@ -36,7 +36,7 @@ function AddressStep({email, onSent}: AddressStepProps): ReactElement {
       }>
       <Text>{t('account.reset.intro')}</Text>
       <EmailField
-        {...form.bind('email')}
+        {...form.fields.email}
         enterKeyHint="send"
         onSubmitEditing={form.submit}
       />
@@ -70,12 +70,12 @@ function PasswordStep({email, onBack}: PasswordStepProps): ReactElement {
       }>
       <Text>{t('account.reset.codeIntro', {email})}</Text>
       <CodeField
-        {...form.bind('code')}
+        {...form.fields.code}
         submitBehavior="submit"
         onSubmitEditing={() => passwordRef.current?.focus()}
       />
       <PasswordField
-        {...form.bind('password')}
+        {...form.fields.password}
         isNew
         label={t('account.fields.newPassword')}
         ref={passwordRef}

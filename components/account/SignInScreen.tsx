@@ -64,13 +64,13 @@ export function SignInScreen({navigation}: StackProps<'SignIn'>): ReactElement {
         />
       )}
       <EmailField
-        {...form.bind('email')}
+        {...form.fields.email}
         enterKeyHint="next"
         submitBehavior="submit"
         onSubmitEditing={() => passwordRef.current?.focus()}
       />
       <PasswordField
-        {...form.bind('password')}
+        {...form.fields.password}
         ref={passwordRef}
         onSubmitEditing={form.submit}
       />

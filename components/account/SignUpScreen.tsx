@@ -36,7 +36,7 @@ export function SignUpScreen({navigation}: StackProps<'SignUp'>): ReactElement {
       }>
       <Text>{t('account.signUp.intro')}</Text>
       <Field
-        {...form.bind('fullName')}
+        {...form.fields.fullName}
         label={t('account.fields.fullName')}
         hint={t('account.fields.fullNameHint')}
         autoComplete="name"
@@ -47,7 +47,7 @@ export function SignUpScreen({navigation}: StackProps<'SignUp'>): ReactElement {
         onSubmitEditing={() => emailRef.current?.focus()}
       />
       <EmailField
-        {...form.bind('email')}
+        {...form.fields.email}
         ref={emailRef}
         hint={t('account.fields.emailHint')}
         enterKeyHint="next"
@@ -55,7 +55,7 @@ export function SignUpScreen({navigation}: StackProps<'SignUp'>): ReactElement {
         onSubmitEditing={() => passwordRef.current?.focus()}
       />
       <PasswordField
-        {...form.bind('password')}
+        {...form.fields.password}
         isNew
         ref={passwordRef}
         onSubmitEditing={form.submit}

@@ -34,7 +34,7 @@ export function VerifyEmailScreen({
         />
       }>
       <Text>{t('account.code.verifyIntro', {email})}</Text>
-      <CodeField {...form.bind('code')} onSubmitEditing={form.submit} />
+      <CodeField {...form.fields.code} onSubmitEditing={form.submit} />
       <CodeHelp resend={() => account.resendCode(email)} />
     </FormPage>
   );

@@ -12,7 +12,7 @@ interface AccountForm<Name extends string> {
   values: Record<Name, string>;
   action: Action<[]>;
   submit(): void;
-  bind(name: Name): BoundField;
+  fields: Record<Name, BoundField>;
 }
 
 /** Text fields that keep what was typed, with each refusal beside its field. */
@@ -21,18 +21,23 @@ export function useAccountForm<Name extends string>(
   send: (values: Record<Name, string>) => Promise<unknown>,
 ): AccountForm<Name> {
   const [values, setValues] = useState(initial);
-  const action = useAction(() => send(values), Object.keys(initial));
+  const names = Object.keys(initial) as Name[];
+  const action = useAction(() => send(values), names);
+  const bind = (name: Name): BoundField => ({
+    value: values[name],
+    error: action.errorFor(name),
+    onChangeText(text) {
+      setValues(before => ({...before, [name]: text}));
+      action.clear(name);
+    },
+  });
   return {
     values,
     action,
     submit: () => void action.run(),
-    bind: name => ({
-      value: values[name],
-      error: action.errorFor(name),
-      onChangeText(text) {
-        setValues(before => ({...before, [name]: text}));
-        action.clear(name);
-      },
-    }),
+    fields: Object.fromEntries(names.map(name => [name, bind(name)])) as Record<
+      Name,
+      BoundField
+    >,
   };
 }

@@ -56,6 +56,7 @@ export function DownloadRangeDialog({
 
   const span = {from: spanOfDay(range.from).from, to: spanOfDay(range.to).to};
   const missing = countDaysIn(gapsIn(span, held.data ?? []));
+  const dateOf = (end: keyof DayRange): string => formatDay(range[end], 'date');
   const isPartlyHeld = missing < countDaysIn([span]);
 
   return (
@@ -82,7 +83,7 @@ export function DownloadRangeDialog({
       <View style={styles.ends}>
         {ENDS.map(end => {
           const label = t(`dataManager.download.${end}`);
-          const day = formatDay(range[end], 'date');
+          const day = dateOf(end);
           return (
             <Labelled key={end} label={label} style={styles.end}>
               <Button

@@ -11,6 +11,8 @@ import {Text} from '../common/Text';
 import {useGeyserName} from '../common/useGeysers';
 import {useNow} from '../common/useNow';
 
+const SIDES = ['server', 'draft'] as const;
+
 type Wording = Record<keyof EntryFields, string>;
 
 /** Each field in words, and empty where it is not filled in. The seconds show, as they alone may differ. */
@@ -41,26 +43,27 @@ export function ClashTable({server, draft}: ClashTableProps): ReactElement {
   const styles = useStyles();
   const nameOf = useGeyserName();
   const now = useNow();
-  const theirs = wordingOf(server, nameOf(server.geyserId), now);
-  const ours = wordingOf(draft, nameOf(draft.geyserId), now);
+  const wording = {
+    server: wordingOf(server, nameOf(server.geyserId), now),
+    draft: wordingOf(draft, nameOf(draft.geyserId), now),
+  };
   const differs = (field: keyof Wording): boolean =>
     String(server[field] ?? '') !== String(draft[field] ?? '');
   // The geyser and the kind already stand above the table.
-  const fields = (Object.keys(ours) as (keyof Wording)[]).filter(
+  const fields = (Object.keys(wording.draft) as (keyof Wording)[]).filter(
     field =>
       differs(field) ||
-      (ours[field] && field !== 'geyserId' && field !== 'kind'),
+      (wording.draft[field] && field !== 'geyserId' && field !== 'kind'),
   );
 
   return (
     <View style={styles.table}>
       <View style={[styles.line, styles.pair]}>
-        <Text variant="strong" style={styles.half}>
-          {t('queue.clash.server')}
-        </Text>
-        <Text variant="strong" style={styles.half}>
-          {t('queue.clash.draft')}
-        </Text>
+        {SIDES.map(side => (
+          <Text key={side} variant="strong" style={styles.half}>
+            {t(`queue.clash.${side}`)}
+          </Text>
+        ))}
       </View>
       {fields.map(field => (
         <View
@@ -78,23 +81,15 @@ export function ClashTable({server, draft}: ClashTableProps): ReactElement {
             )}
           </View>
           <View style={styles.pair}>
-            {(
-              [
-                ['server', theirs],
-                ['draft', ours],
-              ] as const
-            ).map(([side, wording]) => {
-              const value = wording[field] || t('queue.clash.none');
-              return (
-                <Text
-                  key={side}
-                  selectable
-                  accessibilityHint={t(`queue.clash.${side}`)}
-                  style={styles.half}>
-                  {value}
-                </Text>
-              );
-            })}
+            {SIDES.map(side => (
+              <Text
+                key={side}
+                selectable
+                accessibilityHint={t(`queue.clash.${side}`)}
+                style={styles.half}>
+                {wording[side][field] || t('queue.clash.none')}
+              </Text>
+            ))}
           </View>
         </View>
       ))}
