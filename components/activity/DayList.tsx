@@ -90,7 +90,6 @@ export function DayList({
     <FlatList
       ref={list}
       testID="day-list"
-      strictMode
       data={rows}
       keyExtractor={keyOfRow}
       renderItem={renderRow}

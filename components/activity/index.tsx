@@ -77,7 +77,7 @@ export function ActivityScreen({
                   {value: 'timeline', label: t('activity.timeline')},
                 ]}
                 value={view}
-                onChange={setView}
+                onChange={(chosen: DayView) => setView(chosen)}
                 style={styles.views}
               />
             </>

@@ -12,6 +12,7 @@ import {darkTheme, lightTheme, useTheme} from '../../stylesheets';
 import {navigationThemeOf} from '../../stylesheets/libraryThemes';
 import {useServices} from '../common/useServices';
 import {CrashBoundary} from '../crash/CrashBoundary';
+import {SettingsUpkeep} from '../settings/SettingsUpkeep';
 import {AppStack} from './AppStack';
 import {Providers} from './Providers';
 import type {StackRoutes, TabRoutes} from './routes';
@@ -64,6 +65,7 @@ export function Root({
 }: NavigationProps & {services: Services}): ReactElement {
   return (
     <Providers services={services}>
+      <SettingsUpkeep />
       <CrashBoundary>
         <Navigation initialState={initialState} />
       </CrashBoundary>
