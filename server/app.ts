@@ -1,3 +1,5 @@
+import {constants} from 'node:zlib';
+
 import compress from '@fastify/compress';
 import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
@@ -66,7 +68,9 @@ export async function createApp(backend: Backend): Promise<FastifyInstance> {
 
   await app.register(helmet, securityHeaders(backend.webcamUrl));
   await app.register(compress, {
-    encodings: ['gzip'],
+    encodings: ['br', 'gzip'],
+    // On packed rows this is smaller than gzip, in a third of the time.
+    brotliOptions: {params: {[constants.BROTLI_PARAM_QUALITY]: 2}},
     globalDecompression: false,
   });
   await describeApi(app);

@@ -8,6 +8,7 @@ import {
   type DatabaseConnection,
   type Driver,
   Kysely,
+  sql,
   type SqliteDatabase,
   SqliteDialect,
   SqliteDriver,
@@ -87,12 +88,15 @@ function connect(database: Database.Database): Db {
   return new Kysely({dialect: new ImmediateDialect(config)});
 }
 
-/** An immediate transaction is already exclusive. */
-const lockSchema = async (): Promise<void> => {};
+const SQLITE_WAYS: Omit<Engine, 'reader' | 'writer'> = {
+  jsonRows: columns => sql`json_group_array(json_array(${columns}))`,
+  // An immediate transaction is already exclusive.
+  lockSchema: async () => {},
+};
 
 export function openSqliteInMemory(): Engine {
   const db = connect(new Database(':memory:'));
-  return {reader: db, writer: db, lockSchema};
+  return {reader: db, writer: db, ...SQLITE_WAYS};
 }
 
 /** Reads have a connection of their own, so that they go on while a write waits for the lock. */
@@ -109,5 +113,5 @@ export async function openSqliteFile(file: string): Promise<Engine> {
   );
   const reader = new Database(file);
   reader.pragma('query_only = ON');
-  return {reader: connect(reader), writer: connect(writer), lockSchema};
+  return {reader: connect(reader), writer: connect(writer), ...SQLITE_WAYS};
 }

@@ -11,6 +11,7 @@ import {
   type Matching,
   NO_ROWS,
   readHead,
+  type Reading,
   readPredictions,
   readWholeEntries,
 } from './rows';
@@ -51,12 +52,12 @@ async function readStart(db: Db, head: AnswerHead): Promise<Changes> {
 }
 
 async function readAfter(
-  db: Db,
+  reading: Reading,
   since: Instant,
-  {held, limit, token}: ChangesRequest,
+  {held, limit}: ChangesRequest,
   {asOf, serverTime: now}: AnswerHead,
 ): Promise<Changes> {
-  const userId = (await userOfToken(db, token, now))?.id;
+  const {db, userId} = reading;
   let until = asOf;
 
   const changed = <Table extends Synced>(table: Table) =>
@@ -104,7 +105,7 @@ async function readAfter(
 
   return {
     geysers: await readGeysers(db, {after: since, until}),
-    ...(await readWholeEntries(db, wantedEntries(), userId)),
+    ...(await readWholeEntries(reading, wantedEntries())),
     predictions: await readPredictions(wantedPredictions()),
     deleted: await changed('tombstones').select(['kind', 'id']).execute(),
     cursor: until,
@@ -123,7 +124,9 @@ export function readChanges(
     if (since === undefined) {
       changes = await readStart(db, head);
     } else if (since < head.asOf) {
-      changes = await readAfter(db, since, request, head);
+      const user = await userOfToken(db, request.token, head.serverTime);
+      const reading = {db, jsonRows: store.jsonRows, userId: user?.id};
+      changes = await readAfter(reading, since, request, head);
     }
     return {
       ...head,

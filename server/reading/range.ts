@@ -39,6 +39,7 @@ export function readRange(
   return store.read(async db => {
     const head = await readHead(db, store.now());
     const user = await userOfToken(db, token, head.serverTime);
+    const reading = {db, jsonRows: store.jsonRows, userId: user?.id};
     const entriesIn = (start: Instant, end: Instant) =>
       db
         .selectFrom('entries')
@@ -79,7 +80,7 @@ export function readRange(
     return {
       ...head,
       ...NO_ROWS,
-      ...(await readWholeEntries(db, entriesIn(coveredFrom, to), user?.id)),
+      ...(await readWholeEntries(reading, entriesIn(coveredFrom, to))),
       predictions: await readPredictions(predictionsFrom(coveredFrom)),
       coveredFrom,
       hasMore: coveredFrom > from && (!latest || Boolean(beyond)),

@@ -6,7 +6,9 @@ import type {Prediction} from '../../models/prediction';
 import type {Instant} from '../../models/time';
 import {inChunks} from '../database/chunks';
 import {entryOfRow} from '../database/entries';
-import type {Db, EntryRow, Tables} from '../database/tables';
+import type {JsonRows} from '../database/engine';
+import type {Db, Tables} from '../database/tables';
+import {readEntryRows, type ReadRow} from './entryRows';
 
 /** A query that has its conditions and no columns yet. */
 export type Matching<Table extends keyof Tables> = SelectQueryBuilder<
@@ -14,6 +16,13 @@ export type Matching<Table extends keyof Tables> = SelectQueryBuilder<
   Table,
   object
 >;
+
+/** An open transaction, and who is asking. */
+export interface Reading {
+  db: Db;
+  jsonRows: JsonRows;
+  userId: string | undefined;
+}
 
 export const NO_ROWS: Rows = {
   geysers: [],
@@ -33,14 +42,14 @@ export async function readHead(db: Db, now: Instant): Promise<AnswerHead> {
 }
 
 /** A hidden entry keeps its place, and loses its text and links. */
-export function publicEntry(row: EntryRow): Entry {
+export function publicEntry(row: ReadRow): Entry {
   const entry = entryOfRow(row);
   return entry.status === 'hidden'
     ? {...entry, text: null, attachments: []}
     : entry;
 }
 
-async function commentsOn(db: Db, rows: EntryRow[]): Promise<Comment[]> {
+async function commentsOn(db: Db, rows: ReadRow[]): Promise<Comment[]> {
   const ids = rows
     .filter(row => row.commentCount > 0 && row.status !== 'hidden')
     .map(row => row.id);
@@ -70,7 +79,7 @@ export const reactionsBy = (
 
 async function ownReactionsTo(
   db: Db,
-  rows: EntryRow[],
+  rows: ReadRow[],
   userId: string,
 ): Promise<Reaction[]> {
   const ids = rows
@@ -89,12 +98,11 @@ async function ownReactionsTo(
 
 /** The entries in time order, each with all its comments and the caller's own reaction. */
 export async function readWholeEntries(
-  db: Db,
+  {db, jsonRows, userId}: Reading,
   matching: Matching<'entries'>,
-  userId: string | undefined,
 ): Promise<Pick<Rows, 'entries' | 'comments' | 'reactions'>> {
   // Sorted here, since `order by` could tempt the planner away from the condition's index.
-  const rows = (await matching.selectAll().execute()).sort(
+  const rows = (await readEntryRows(matching, jsonRows)).sort(
     (a, b) => a.time - b.time,
   );
   return {
@@ -124,17 +132,17 @@ export async function readPredictions(
 
 /** The present state of these entries, whether alive or deleted. */
 export async function readNamedEntries(
-  db: Db,
+  reading: Reading,
   ids: string[],
-  userId: string | undefined,
 ): Promise<Rows> {
+  const {db} = reading;
   if (ids.length === 0) {
     return NO_ROWS;
   }
   const named = db.selectFrom('entries').where('id', 'in', ids);
   return {
     ...NO_ROWS,
-    ...(await readWholeEntries(db, named, userId)),
+    ...(await readWholeEntries(reading, named)),
     deleted: await db
       .selectFrom('tombstones')
       .select(['kind', 'id'])

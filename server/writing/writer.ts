@@ -157,9 +157,13 @@ export function applyBatch(
       }
     }
     const {db, now} = writer.commit;
+    const {jsonRows} = backend.store;
     return {
       ...(await readHead(db, now)),
-      ...(await readNamedEntries(db, named, writer.user?.id)),
+      ...(await readNamedEntries(
+        {db, jsonRows, userId: writer.user?.id},
+        named,
+      )),
       outcomes,
     };
   });
