@@ -56,5 +56,11 @@ export function readSettings(env: NodeJS.ProcessEnv): Settings {
     const [{path, message}] = parsed.error.issues;
     throw new Error(`${path.join('')} ${message}.`);
   }
+  const {SMTP_URL, MAIL_FROM} = parsed.data;
+  if (SMTP_URL && MAIL_FROM === DEFAULT_SENDER) {
+    throw new Error(
+      'With SMTP_URL, set MAIL_FROM to an address that may send.',
+    );
+  }
   return parsed.data;
 }

@@ -67,7 +67,6 @@ async function serve(options: ServeOptions, command: Command): Promise<void> {
   const {dataDir} = database;
   const isNew = !dataDir || !existsSync(databaseFileIn(dataDir));
   const mailFolder = join(folder, 'mail');
-  const stopped = stopSignal();
   let demo: Demo | undefined;
 
   const server = await startServer({
@@ -93,6 +92,7 @@ async function serve(options: ServeOptions, command: Command): Promise<void> {
       : error;
   });
 
+  const stopped = stopSignal();
   if (!settings.SMTP_URL) {
     tell(`SMTP_URL is not set, so mail is saved in ${mailFolder}`);
   }

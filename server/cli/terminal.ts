@@ -16,7 +16,7 @@ export const printable = (text: string): string =>
 
 /** Sets users' text off from ours, so that its lines cannot pass for the command's own. */
 export const quoted = (text: string): string =>
-  printable(text).replace(/^/gm, '  | ');
+  `  | ${printable(text).replaceAll('\n', '\n  | ')}`;
 
 /** A line of results, on standard output. */
 export function print(line: string): void {
