@@ -5,7 +5,14 @@ import {geyserIdSchema, uuidSchema} from './ids';
 import {SECOND} from './time';
 
 const HEX_ID_LENGTH = 32;
-const integers = z.array(z.int());
+
+/** A page has 100,000 values, and `z.array` would spend longer on them than parsing the JSON does. */
+const columnOf = <Value>(type: string, fits: (value: unknown) => boolean) =>
+  z
+    .custom<Value[]>(column => Array.isArray(column) && column.every(fits))
+    .meta({type: 'array', items: {type}});
+const integers = columnOf<number>('integer', Number.isSafeInteger);
+const texts = columnOf<string>('string', value => typeof value === 'string');
 
 const columnsShape = {
   /** Seconds after the entry before. The first counts from 1970. */
@@ -18,9 +25,9 @@ const columnsShape = {
   /** 0 for none. */
   durationSec: integers,
   /** Empty for none. */
-  text: z.array(z.string()),
+  text: texts,
   /** Joined by line feeds, which a link cannot contain. */
-  attachments: z.array(z.string()),
+  attachments: texts,
   confirmCount: integers,
   flagCount: integers,
   /** `rev` less 1. */

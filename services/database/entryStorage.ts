@@ -4,10 +4,21 @@ import {
   uuidToHex,
 } from '../../models/packedEntries';
 import {type Instant, SECOND, type Span} from '../../models/time';
+import type {SqlValue} from '../ports';
 import {authorKeysOf} from './authors';
 import {ID_LIST, idList, secondsOf, TEXT_LIST} from './columns';
 import {geyserKeysOf} from './geysers';
 import type {Sql} from './sql';
+
+/** Few enough that preparing them never holds up a frame for long. */
+const ROWS_AT_ONCE = 2500;
+
+/** OFFSET keeps SQLite from merging the subquery, so each row is parsed once and not once per column. */
+const STORE_ROWS = `REPLACE INTO entries
+  SELECT r ->> '$[0]', r ->> '$[1]', unhex(r ->> '$[2]'), r ->> '$[3]', r ->> '$[4]',
+    r ->> '$[5]', r ->> '$[6]', r ->> '$[7]', r ->> '$[8]', r ->> '$[9]', r ->> '$[10]',
+    r ->> '$[11]', r ->> '$[12]', r ->> '$[13]'
+  FROM (SELECT jsonb(value) AS r FROM json_each(?) LIMIT -1 OFFSET 0)`;
 
 /** The time of each entry in a page. */
 export function timesOf(packed: PackedEntries): Instant[] {
@@ -26,32 +37,28 @@ export async function storeEntries(
   }
   const geyserKeys = await geyserKeysOf(sql, packed.geyserIds);
   const authorKeys = await authorKeysOf(sql, packed.authors);
-  const rows = timesOf(packed)
-    .map((time, index) => [
-      geyserKeys[packed.geyser[index]],
-      time / SECOND,
-      hexIdAt(packed, index),
-      authorKeys[packed.author[index]],
-      packed.traits[index],
-      packed.uncertaintyMin[index],
-      packed.durationSec[index],
-      packed.confirmCount[index],
-      packed.flagCount[index],
-      packed.edits[index],
-      packed.createdAfter[index],
-      packed.updatedAfter[index],
-      packed.text[index],
-      packed.attachments[index],
-    ])
-    .filter((_row, index) => keep(index));
-  await sql.run(
-    `REPLACE INTO entries
-    SELECT value ->> 0, value ->> 1, unhex(value ->> 2), value ->> 3, value ->> 4,
-      value ->> 5, value ->> 6, value ->> 7, value ->> 8, value ->> 9, value ->> 10,
-      value ->> 11, value ->> 12, value ->> 13
-    FROM json_each(?)`,
-    JSON.stringify(rows),
-  );
+  const times = timesOf(packed);
+  const rowAt = (index: number): SqlValue[] => [
+    geyserKeys[packed.geyser[index]],
+    times[index] / SECOND,
+    hexIdAt(packed, index),
+    authorKeys[packed.author[index]],
+    packed.traits[index],
+    packed.uncertaintyMin[index],
+    packed.durationSec[index],
+    packed.confirmCount[index],
+    packed.flagCount[index],
+    packed.edits[index],
+    packed.createdAfter[index],
+    packed.updatedAfter[index],
+    packed.text[index],
+    packed.attachments[index],
+  ];
+  const kept = [...times.keys()].filter(keep);
+  for (let start = 0; start < kept.length; start += ROWS_AT_ONCE) {
+    const rows = kept.slice(start, start + ROWS_AT_ONCE).map(rowAt);
+    await sql.run(STORE_ROWS, JSON.stringify(rows));
+  }
 }
 
 /** Removes entries with their comments, and returns the geyser of each one that was there. */

@@ -117,6 +117,7 @@ export async function migrate(
       `PRAGMA journal_mode = WAL;
       PRAGMA synchronous = FULL;
       PRAGMA journal_size_limit = 1048576;
+      PRAGMA temp_store = MEMORY;
       PRAGMA cache_size = -8000;`,
     );
     return found;

@@ -1,5 +1,6 @@
 import type {User} from '../../models/account';
 import type {Comment} from '../../models/entry';
+import type {Eruption} from '../../models/eruption';
 import type {Report} from '../../models/report';
 import type {Span} from '../../models/time';
 import type {
@@ -8,6 +9,7 @@ import type {
   ShownEntry,
   Synced,
 } from '../../models/views';
+import {mergeReports} from '../../rules/eruptions';
 import {contains} from '../../rules/spans';
 import {readComments} from '../database/comments';
 import {mirroredReports, mirroredWithIds} from '../database/entryQueries';
@@ -50,6 +52,28 @@ export async function readReports(
       entry.syncState !== 'failed' &&
       contains(span, entry.time),
   ).slice(-(limit ?? Infinity));
+}
+
+/**
+ * The latest reports and their eruptions. Any number of reports can make one eruption,
+ * so it reads further back until `isEnough`, or the span is used up.
+ */
+export async function readEruptionsUntil(
+  sql: Sql,
+  overlay: Overlay,
+  query: Required<ReportQuery>,
+  isEnough: (eruptions: Eruption[]) => boolean,
+): Promise<{reports: Report[]; eruptions: Eruption[]}> {
+  const reports = await readReports(sql, overlay, query);
+  const eruptions = mergeReports(reports);
+  return reports.length < query.limit || isEnough(eruptions)
+    ? {reports, eruptions}
+    : readEruptionsUntil(
+        sql,
+        overlay,
+        {...query, limit: query.limit * 4},
+        isEnough,
+      );
 }
 
 export interface EntryState {

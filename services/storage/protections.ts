@@ -1,14 +1,13 @@
 import type {User} from '../../models/account';
 import {FOREVER, type Instant} from '../../models/time';
 import {entryIdOf} from '../../models/writes';
-import {mergeReports} from '../../rules/eruptions';
 import {PROTECTED_ERUPTIONS, type Protections} from '../../rules/storage';
 import {mirroredWithIds} from '../database/entryQueries';
 import {readFavourites} from '../database/favourites';
 import {readAllWrites} from '../database/outbox';
 import type {Sql} from '../database/sql';
 import {type Overlay, readOverlay} from '../log/overlay';
-import {readReports} from '../log/views';
+import {readEruptionsUntil} from '../log/views';
 
 /** Every account's writes count, failed ones too. */
 async function readUploadTimes(sql: Sql): Promise<Instant[][]> {
@@ -38,19 +37,17 @@ async function readLastEruptionTimes(
   geyserId: string,
 ): Promise<Instant[]> {
   const span = {from: -FOREVER, to: FOREVER};
-  // Any number of reports can make one eruption, so read until an earlier eruption shows.
-  for (let limit = 4 * PROTECTED_ERUPTIONS; ; limit *= 4) {
-    const reports = await readReports(sql, overlay, {geyserId, span, limit});
-    const eruptions = mergeReports(reports);
-    if (reports.length < limit || eruptions.length > PROTECTED_ERUPTIONS + 1) {
-      const ids = new Set(
-        eruptions
-          .slice(-PROTECTED_ERUPTIONS)
-          .flatMap(({reportIds}) => reportIds),
-      );
-      return reports.filter(({id}) => ids.has(id)).map(({time}) => time);
-    }
-  }
+  const {reports, eruptions} = await readEruptionsUntil(
+    sql,
+    overlay,
+    {geyserId, span, limit: 4 * PROTECTED_ERUPTIONS},
+    // The earliest one read may lack some of its reports.
+    found => found.length > PROTECTED_ERUPTIONS + 1,
+  );
+  const ids = new Set(
+    eruptions.slice(-PROTECTED_ERUPTIONS).flatMap(({reportIds}) => reportIds),
+  );
+  return reports.filter(({id}) => ids.has(id)).map(({time}) => time);
 }
 
 export async function readProtections(

@@ -1,3 +1,4 @@
+import type {Eruption} from '../../models/eruption';
 import type {GeyserFilter} from '../../models/pages';
 import {
   DAY,
@@ -6,14 +7,13 @@ import {
   type Span,
   wholeSecond,
 } from '../../models/time';
-import {mergeReports} from '../../rules/eruptions';
 import {addDays, parkDayOf, startOfDay} from '../../rules/parkTime';
 import {gapsIn, joinSpans} from '../../rules/spans';
 import {readFact} from '../database/facts';
 import {readGeyserIds} from '../database/geysers';
 import {Holdings} from '../database/holdings';
 import type {Sql} from '../database/sql';
-import {readReports} from '../log/views';
+import {readEruptionsUntil} from '../log/views';
 import type {SyncContext} from './context';
 import {downloadSpans, type RangeOptions} from './ranges';
 
@@ -22,7 +22,6 @@ const BASIS_DAYS = 30;
 
 /** The standard prediction takes 10. The spare ones cover an eruption whose reports straddle the edge. */
 const ENOUGH_MAJORS = 12;
-const REPORTS_TO_LOOK_AT = 150;
 
 /** Whole park days, so that no day of the first download is partial. */
 const daysBefore = (now: Instant, days: number): Instant =>
@@ -64,6 +63,28 @@ export async function downloadRecent(
   await downloadSpans(context, gapsIn({from, to: FOREVER}, held), {}, options);
 }
 
+const hasEnoughMajors = (eruptions: Eruption[]): boolean =>
+  eruptions.filter(({type}) => type === 'major').length >= ENOUGH_MAJORS;
+
+async function canPredictDespite(
+  sql: Sql,
+  geyserId: string,
+  missing: Span[],
+): Promise<boolean> {
+  const lastGap = missing.at(-1);
+  if (!lastGap) {
+    return true;
+  }
+  const span = {from: lastGap.to, to: FOREVER};
+  const {eruptions} = await readEruptionsUntil(
+    sql,
+    new Map(),
+    {geyserId, span, limit: 2 * ENOUGH_MAJORS},
+    hasEnoughMajors,
+  );
+  return hasEnoughMajors(eruptions);
+}
+
 async function findShortHistories(
   sql: Sql,
   basis: Span,
@@ -74,16 +95,7 @@ async function findShortHistories(
   const gaps: Span[] = [];
   for (const geyserId of await readGeyserIds(sql)) {
     const missing = gapsIn(basis, holdings.of(geyserId));
-    const lastGap = missing.at(-1);
-    const reports = lastGap
-      ? await readReports(sql, new Map(), {
-          geyserId,
-          span: {from: lastGap.to, to: FOREVER},
-          limit: REPORTS_TO_LOOK_AT,
-        })
-      : [];
-    const majors = mergeReports(reports).filter(({type}) => type === 'major');
-    if (lastGap && majors.length < ENOUGH_MAJORS) {
+    if (!(await canPredictDespite(sql, geyserId, missing))) {
       only.push(geyserId);
       gaps.push(...missing);
     } else {

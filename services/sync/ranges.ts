@@ -3,12 +3,15 @@ import {
   packedRangePageSchema,
   type RangeRequest,
 } from '../../models/pages';
-import {type Instant, type Span, toIso} from '../../models/time';
+import {type Instant, SECOND, type Span, toIso} from '../../models/time';
 import type {SyncContext} from './context';
 import {admitAnswer} from './epoch';
 import {applyRange} from './mirror';
 
-const PAGE_ENTRIES = 5000;
+/** A cut wastes less of a small page. A large one is quicker to store, and follows a page that came quickly. */
+const SMALL_PAGE = 4000;
+const LARGE_PAGE = 10_000;
+const QUICKLY = 2 * SECOND;
 
 export interface RangeOptions {
   /** From 0 to 1, by time covered. */
@@ -19,6 +22,7 @@ export interface RangeOptions {
 function requestPage(
   {link, session}: SyncContext,
   {from, to, only, except}: RangeRequest,
+  size: number,
   signal?: AbortSignal,
 ): Promise<PackedRangePage> {
   const page = link.request(session.credentials, {
@@ -29,7 +33,7 @@ function requestPage(
       to: toIso(to),
       only: only?.join(','),
       except: except?.join(',') || undefined,
-      limit: link.portionOf(PAGE_ENTRIES),
+      limit: link.portionOf(size),
     },
     signal,
     answer: packedRangePageSchema.refine(
@@ -50,19 +54,23 @@ async function downloadForOneTurn(
 ): Promise<Instant> {
   const {db, link} = context;
   let {to} = range;
+  let askedAt = link.serverNow();
   let next: Promise<PackedRangePage> | null = requestPage(
     context,
     range,
+    SMALL_PAGE,
     signal,
   );
   while (next) {
     const page: PackedRangePage = await next;
     const covered = {...range, from: page.coveredFrom, to};
     to = page.coveredFrom;
+    const size = link.serverNow() - askedAt < QUICKLY ? LARGE_PAGE : SMALL_PAGE;
+    askedAt = link.serverNow();
     // The next page travels while this one is stored.
     next =
       to > range.from && !link.isWanted
-        ? requestPage(context, {...range, to}, signal)
+        ? requestPage(context, {...range, to}, size, signal)
         : null;
     await db.write(async tx => {
       await admitAnswer(tx, page);
