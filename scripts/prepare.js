@@ -1,8 +1,8 @@
 // npm runs this after an install in the checkout, and before it packs the project or installs it from git.
 const fs = require('node:fs');
 
-const {PROGRESS, ROOT, main, tool} = require('./run');
-const {ensureBuilt, ensureInstalled} = require('./setUp');
+const {ROOT, main} = require('./run');
+const {applyPatches, ensureBuilt, ensureInstalled} = require('./setUp');
 
 const {npm_command: command, npm_config_local_prefix: project} = process.env;
 const isForPackage =
@@ -15,6 +15,6 @@ main(() => {
     ensureBuilt('dist/web');
   } else if (fs.existsSync(`${ROOT}/node_modules/patch-package`)) {
     // The patches are for the phone app's libraries, which a production install leaves out.
-    tool('patch-package', ['--error-on-fail'], PROGRESS);
+    applyPatches();
   }
 });

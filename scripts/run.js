@@ -22,7 +22,8 @@ function run(program, args, options = {}) {
   });
   if (error || status !== 0) {
     const cause = error?.message ?? signal ?? `exit code ${status}`;
-    throw new Error(`${[program, ...args].join(' ')} failed: ${cause}`);
+    const command = [program, ...args].join(' ');
+    throw new Error(`${stdout ?? ''}${command} failed: ${cause}`);
   }
   return stdout;
 }

@@ -4,7 +4,7 @@ const path = require('node:path');
 
 const {engines} = require('../package.json');
 const {findChromium} = require('./chromium');
-const {PROGRESS, ROOT, npm, run, tool} = require('./run');
+const {CAPTURE, PROGRESS, ROOT, npm, run, tool} = require('./run');
 
 const WEB_SOURCES = [
   'App.tsx',
@@ -41,6 +41,8 @@ function isInstalled() {
   );
 }
 
+const applyPatches = () => tool('patch-package', ['--error-on-fail'], CAPTURE);
+
 function ensureInstalled() {
   const oldest = engines.node.replace('>=', '');
   if (process.versions.node.localeCompare(oldest, 'en', {numeric: true}) < 0) {
@@ -63,6 +65,8 @@ function ensureInstalled() {
       PROGRESS,
     );
   }
+  // A patch can be newer than the install.
+  applyPatches();
 }
 
 function lastChange(file) {
@@ -123,4 +127,4 @@ function ensureBrowser() {
   }
 }
 
-module.exports = {ensureBrowser, ensureBuilt, ensureInstalled};
+module.exports = {applyPatches, ensureBrowser, ensureBuilt, ensureInstalled};
