@@ -2,9 +2,12 @@ import type {BrowserContext} from '@playwright/test';
 
 const ELSEWHERE = /^https?:\/\/(?!(127\.0\.0\.1|localhost)(:\d+)?\/)/;
 
+/** The browser logs these for every refusal and every request made offline. */
+const FAILED_REQUEST = /^Failed to load resource/;
+
 /**
- * Lists what no test may cause: an uncaught error, a breach of the content security policy, or a
- * request to another host, which is stopped unsent. A test's own `page.route` for such a host comes first.
+ * Lists what no test may cause: an uncaught or logged error, or a request to another host,
+ * which is stopped unsent. A test's own `page.route` for such a host comes first.
  */
 export async function watchForFaults(context: BrowserContext) {
   const faults: string[] = [];
@@ -12,12 +15,10 @@ export async function watchForFaults(context: BrowserContext) {
     const {stack, message} = thrown.error();
     faults.push(`Uncaught: ${stack || message}`);
   });
+  // The test clock logs what a timer throws, and React logs what an error boundary catches.
   context.on('console', message => {
-    if (
-      message.type() === 'error' &&
-      /Content Security Policy/i.test(message.text())
-    ) {
-      faults.push(message.text());
+    if (message.type() === 'error' && !FAILED_REQUEST.test(message.text())) {
+      faults.push(`Logged: ${message.text()}`);
     }
   });
   await context.route(ELSEWHERE, route => {
