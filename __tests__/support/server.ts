@@ -7,7 +7,6 @@ import {hashPassword} from '../../server/accounts/secrets';
 import {beginSession} from '../../server/accounts/sessions';
 import {createApp} from '../../server/app';
 import {type Backend, BACKEND_DEFAULTS} from '../../server/backend';
-import {inChunks} from '../../server/database/chunks';
 import {entryOfRow, insertEntries} from '../../server/database/entries';
 import {
   type ParkPrediction,
@@ -126,7 +125,10 @@ export async function createTestServer(options: TestServerOptions = {}) {
       store.write(db => db.deleteFrom('sessions').execute()),
 
     /** Stores entries with no checks. What is left out makes a major Old Faithful eruption by nobody, now. */
-    async seedEntries(wanted: Partial<Entry>[]): Promise<Entry[]> {
+    async seedEntries(
+      wanted: Partial<Entry>[],
+      perCommit = 500,
+    ): Promise<Entry[]> {
       const entries = wanted.map((fields): Entry => {
         const time = wholeSecond(fields.time ?? store.now());
         return {
@@ -150,7 +152,8 @@ export async function createTestServer(options: TestServerOptions = {}) {
           time,
         };
       });
-      for (const chunk of inChunks(entries)) {
+      for (let start = 0; start < entries.length; start += perCommit) {
+        const chunk = entries.slice(start, start + perCommit);
         await store.commit(commit => insertEntries(commit, chunk));
       }
       return entries;

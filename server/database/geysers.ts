@@ -1,6 +1,6 @@
 import type {Geyser} from '../../models/geyser';
 import {STARTER_CATALOGUE} from '../../models/starterCatalogue';
-import {DAY, wholeSecond} from '../../models/time';
+import {DAY, type Instant, wholeSecond} from '../../models/time';
 import {inChunks} from './chunks';
 import type {Commit} from './commit';
 import type {Db} from './tables';
@@ -8,16 +8,16 @@ import type {Db} from './tables';
 const ACTIVE_FOR = 365 * DAY;
 const STARTER_IDS = new Set(STARTER_CATALOGUE.map(geyser => geyser.id));
 
-/** All of them, or those that changed in the commits after `after` up to `until`. */
+/** All of them, or those that changed after this stamp. */
 export async function readGeysers(
   db: Db,
-  stamps?: {after: number; until: number},
+  changedAfter?: Instant,
 ): Promise<Geyser[]> {
   const all = db.selectFrom('geysers').selectAll();
   const rows = await (
-    stamps
-      ? all.where('stamp', '>', stamps.after).where('stamp', '<=', stamps.until)
-      : all.orderBy('id')
+    changedAfter === undefined
+      ? all.orderBy('id')
+      : all.where('stamp', '>', changedAfter)
   ).execute();
   return rows.map(row => ({
     id: row.id,

@@ -104,7 +104,8 @@ async function readAfter(
   await endAfter(limit, wantedEntries());
 
   return {
-    geysers: await readGeysers(db, {after: since, until}),
+    // Later changes come too, so that an entry never arrives before its geyser.
+    geysers: await readGeysers(db, since),
     ...(await readWholeEntries(reading, wantedEntries())),
     predictions: await readPredictions(wantedPredictions()),
     deleted: await changed('tombstones').select(['kind', 'id']).execute(),

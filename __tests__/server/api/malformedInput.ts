@@ -204,7 +204,7 @@ export function malformedInputTests(site: Site) {
           answer.status >= 400,
         );
       }),
-      {seed: 7, numRuns: Number(process.env.FUZZ_RUNS ?? 4) * paths.length},
+      {seed: 7, numRuns: 4 * paths.length},
     );
   });
 }

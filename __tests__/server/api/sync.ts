@@ -1,6 +1,7 @@
 import {packedSyncPageSchema} from '../../../models/pages';
 import {STARTER_CATALOGUE} from '../../../models/starterCatalogue';
 import {DAY, FOREVER, HOUR, toIso} from '../../../models/time';
+import {saveGeysers} from '../../../server/database/geysers';
 import {addCredit} from '../../../server/database/site';
 import {idsOf, NOW, type Site} from '../site';
 
@@ -64,6 +65,21 @@ export function syncTests(site: Site) {
       ({cursor: since, hasMore} = page);
     }
     expect(sizes).toEqual([4, 2, 1]);
+  });
+
+  test('an entry never arrives before its geyser', async () => {
+    const since = await cursorNow();
+    const vent = {...STARTER_CATALOGUE[0], id: 'new-vent'};
+    await site.store.commit(commit => saveGeysers(commit, [vent]));
+    await site.seedEntries([{geyserId: vent.id}]);
+    await site.store.commit(commit =>
+      saveGeysers(commit, [{...vent, lat: 44.5}]),
+    );
+    expect(await site.visitor.sync({since, limit: 1})).toMatchObject({
+      geysers: [{id: vent.id}],
+      entries: [{geyserId: vent.id}],
+      hasMore: true,
+    });
   });
 
   test('an entry travels whole, and a deletion as a bare tombstone', async () => {
