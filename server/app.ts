@@ -25,6 +25,9 @@ import {addSiteRoutes} from './routes/site';
 import {addSwitchRoutes} from './routes/switches';
 import {addUploadRoutes} from './routes/uploads';
 
+/** A compressed page fits, so that it takes one trip to the thread pool and not a dozen. */
+const chunkSize = 256 * 1024;
+
 /** Many clients label a request as JSON even when it has no body. */
 function acceptJsonOnly(app: FastifyInstance): void {
   const parseJson = app.getDefaultJsonParser('error', 'error');
@@ -70,7 +73,8 @@ export async function createApp(backend: Backend): Promise<FastifyInstance> {
   await app.register(compress, {
     encodings: ['br', 'gzip'],
     // On packed rows this is smaller than gzip, in a third of the time.
-    brotliOptions: {params: {[constants.BROTLI_PARAM_QUALITY]: 2}},
+    brotliOptions: {chunkSize, params: {[constants.BROTLI_PARAM_QUALITY]: 2}},
+    zlibOptions: {chunkSize},
     globalDecompression: false,
   });
   await describeApi(app);

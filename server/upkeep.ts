@@ -4,7 +4,7 @@ import {describeFault} from './backend';
 import {refreshActiveGeysers} from './database/geysers';
 import type {Store} from './database/store';
 
-export const KEPT_FOR = {
+const KEPT_FOR = {
   /** A phone may repeat a write for as long as its queue may wait. */
   receipts: LIMITS.queueAge + 20 * DAY,
   signUps: 7 * DAY,

@@ -39,6 +39,12 @@ test('a database from a newer release is refused', async () => {
   await expect(openStore({dataDir})).rejects.toThrow('from a newer release');
 });
 
+test("an address that is not PostgreSQL's is refused", async () => {
+  await expect(
+    openStore({databaseUrl: 'mysql://127.0.0.1:0/site'}),
+  ).rejects.toThrow('must start with postgres://');
+});
+
 test('while another connection writes, reads go on and writes wait their turn', async () => {
   const dataDir = newFolder();
   const store = await openStore({dataDir});

@@ -37,7 +37,7 @@ async function freePort(): Promise<number> {
 }
 
 /** A throw-away server on loopback. */
-export async function startPostgres() {
+async function startPostgres() {
   const folder = mkdtempSync(join(tmpdir(), 'geyser-postgres-'));
   chmodSync(folder, 0o777);
   const data = join(folder, 'data');

@@ -7,7 +7,7 @@ import {type Refused, tooManyAttempts} from '../refusal';
 import {digest} from './secrets';
 
 /** Limits on a network address are wide, since a whole lodge shares one. */
-export const ATTEMPT_LIMITS = {
+const ATTEMPT_LIMITS = {
   // One network runs out before the address does, so it cannot lock the owner out.
   signInFromNetwork: {most: 10, within: 15 * MINUTE},
   signIn: {most: 30, within: 15 * MINUTE},

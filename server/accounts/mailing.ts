@@ -1,7 +1,11 @@
 import {setTimeout as pause} from 'node:timers/promises';
 
+import type {Instant} from '../../models/time';
+import {checkEmail} from '../../rules/accountValidation';
 import type {Backend} from '../backend';
+import type {Db} from '../database/tables';
 import type {Mail} from '../mail/mailer';
+import {refuseIfBroken} from '../refusal';
 import {type Attempt, limitAttempts} from './attempts';
 
 export const mailAttempts = (email: string, network: string): Attempt[] => [
@@ -32,12 +36,15 @@ export async function deliver(
 /** Mails what `compose` gives, if anything. Neither the answer nor its timing says which. */
 export async function mailDiscreetly(
   backend: Backend,
-  {email, network}: {email: string; network: string},
-  compose: () => Promise<Mail | undefined>,
+  email: string,
+  network: string,
+  compose: (db: Db, now: Instant) => Promise<Mail | undefined>,
 ): Promise<void> {
+  refuseIfBroken(checkEmail(email));
+  const {store} = backend;
   await limitAttempts(backend, mailAttempts(email, network));
   const cover = pause(backend.mailCoverMs);
-  const mail = await compose();
+  const mail = await store.write(db => compose(db, store.now()));
   if (mail) {
     void deliver(backend, mail);
   }

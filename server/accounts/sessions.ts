@@ -3,7 +3,7 @@ import {DAY, type Instant} from '../../models/time';
 import type {Db} from '../database/tables';
 import {digest, newToken} from './secrets';
 
-export const SESSION_LENGTH = 180 * DAY;
+const SESSION_LENGTH = 180 * DAY;
 
 export async function beginSession(
   db: Db,

@@ -1,9 +1,6 @@
 import type {ResetPassword, SignedIn, SignIn} from '../../models/account';
-import {
-  checkEmail,
-  checkResetPassword,
-  checkSignIn,
-} from '../../rules/accountValidation';
+import type {Instant} from '../../models/time';
+import {checkResetPassword, checkSignIn} from '../../rules/accountValidation';
 import type {Backend} from '../backend';
 import type {Db, SignUpRow, UserRow} from '../database/tables';
 import {findUser} from '../database/users';
@@ -22,7 +19,7 @@ import {
   signUpsOf,
 } from './signUp';
 
-async function admit(db: Db, user: UserRow, now: number): Promise<SignedIn> {
+async function admit(db: Db, user: UserRow, now: Instant): Promise<SignedIn> {
   if (user.isSuspended) {
     throw refusal(403, 'account_suspended');
   }
@@ -78,22 +75,17 @@ export async function signIn(
   throw refusal(403, 'email_unconfirmed');
 }
 
-export async function requestReset(
+export const requestReset = (
   backend: Backend,
   email: string,
   network: string,
-): Promise<void> {
-  refuseIfBroken(checkEmail(email));
-  const {store} = backend;
-  await mailDiscreetly(backend, {email, network}, () =>
-    store.write(async db => {
-      const isKnown =
-        (await findUser(db, email)) ?? (await signUpsOf(db, email))[0];
-      const use = {email, purpose: 'reset', signUp: ''} as const;
-      return isKnown && resetMail(email, await issueCode(db, use, store.now()));
-    }),
-  );
-}
+): Promise<void> =>
+  mailDiscreetly(backend, email, network, async (db, now) => {
+    const isKnown =
+      (await findUser(db, email)) ?? (await signUpsOf(db, email))[0];
+    const use = {email, purpose: 'reset', signUp: ''} as const;
+    return isKnown && resetMail(email, await issueCode(db, use, now));
+  });
 
 /** Ends every other sign-in. The code proves the address, so it also completes a sign-up. */
 export async function resetPassword(

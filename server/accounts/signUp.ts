@@ -2,11 +2,7 @@ import {randomUUID} from 'node:crypto';
 
 import type {SignedIn, SignUp, Verify} from '../../models/account';
 import type {Instant} from '../../models/time';
-import {
-  checkEmail,
-  checkSignUp,
-  checkVerify,
-} from '../../rules/accountValidation';
+import {checkSignUp, checkVerify} from '../../rules/accountValidation';
 import type {Backend} from '../backend';
 import type {Db, SignUpRow} from '../database/tables';
 import {findUser, insertUser} from '../database/users';
@@ -88,25 +84,20 @@ export async function signUp(
   }
 }
 
-export async function resendCode(
+export const resendCode = (
   backend: Backend,
   email: string,
   network: string,
-): Promise<void> {
-  refuseIfBroken(checkEmail(email));
-  const {store} = backend;
-  await mailDiscreetly(backend, {email, network}, () =>
-    store.write(async db => {
-      const signUps = await signUpsOf(db, email);
-      if (signUps.length === 0) {
-        return undefined;
-      }
-      // With several sign-ups there is no telling whose request this is.
-      const passwordHash = signUps.length === 1 ? signUps[0].passwordHash : '';
-      return composeConfirmation(db, {email, passwordHash}, store.now());
-    }),
-  );
-}
+): Promise<void> =>
+  mailDiscreetly(backend, email, network, async (db, now) => {
+    const signUps = await signUpsOf(db, email);
+    if (signUps.length === 0) {
+      return undefined;
+    }
+    // With several sign-ups there is no telling whose request this is.
+    const passwordHash = signUps.length === 1 ? signUps[0].passwordHash : '';
+    return composeConfirmation(db, {email, passwordHash}, now);
+  });
 
 /** Turns the address's sign-ups into its account. */
 export async function openAccount(

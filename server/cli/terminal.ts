@@ -5,7 +5,7 @@ import {parkClockOf, parkDayOf} from '../../rules/parkTime';
 const UNSAFE = /[^\P{Cc}\n\t]|[\u202a-\u202e\u2066-\u2069]/gu;
 
 /** Spells out the characters that a terminal would obey. Line feeds and tabs stay. */
-export const printable = (text: string): string =>
+const printable = (text: string): string =>
   text
     .replaceAll('\r\n', '\n')
     .replace(

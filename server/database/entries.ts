@@ -100,14 +100,14 @@ export async function recountEntries(
   }
 }
 
-/** Checks no rule, and skips comments whose id is taken. */
-export async function insertComments(
+async function insertResponses<Table extends 'comments' | 'reactions'>(
   commit: Commit,
-  comments: readonly Comment[],
+  table: Table,
+  rows: readonly Tables[Table][],
 ): Promise<void> {
-  for (const chunk of inChunks(comments)) {
+  for (const chunk of inChunks(rows)) {
     const added = await commit.db
-      .insertInto('comments')
+      .insertInto<'comments' | 'reactions'>(table)
       .values(chunk)
       .onConflict(conflict => conflict.doNothing())
       .returning('entryId')
@@ -119,24 +119,22 @@ export async function insertComments(
   }
 }
 
+/** Checks no rule, and skips comments whose id is taken. */
+export const insertComments = (
+  commit: Commit,
+  comments: readonly Comment[],
+): Promise<void> => insertResponses(commit, 'comments', comments);
+
 /** Checks no rule, and skips a user's second reaction to an entry. */
-export async function insertReactions(
+export const insertReactions = (
   commit: Commit,
   reactions: readonly Reaction[],
-): Promise<void> {
-  for (const chunk of inChunks(reactions)) {
-    const added = await commit.db
-      .insertInto('reactions')
-      .values(chunk.map(row => ({...row, time: commit.now, isReviewed: 0})))
-      .onConflict(conflict => conflict.doNothing())
-      .returning('entryId')
-      .execute();
-    await recountEntries(
-      commit,
-      added.map(({entryId}) => entryId),
-    );
-  }
-}
+): Promise<void> =>
+  insertResponses(
+    commit,
+    'reactions',
+    reactions.map(row => ({...row, time: commit.now, isReviewed: 0})),
+  );
 
 export async function insertTombstones(
   {db, stamp}: Commit,

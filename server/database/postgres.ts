@@ -24,6 +24,9 @@ function connect(connectionString: string, max: number): Db {
 
 /** Writes queue for the clock row, so they get a pool of their own and cannot starve reads. */
 export function openPostgres(url: string): Engine {
+  if (!/^postgres(ql)?:\/\//.test(url)) {
+    throw new Error('DATABASE_URL must start with postgres://');
+  }
   return {
     reader: connect(url, 8),
     writer: connect(url, 4),

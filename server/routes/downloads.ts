@@ -13,7 +13,7 @@ import {formatSchema, JSON_TYPE, pageAnswer} from '../http/pages';
 import {readChanges} from '../reading/changes';
 import {readRange} from '../reading/range';
 
-export const MAX_PAGE_SIZE = 10_000;
+const MAX_PAGE_SIZE = 10_000;
 const MAX_GEYSER_IDS = 500;
 
 const countSchema = z.coerce
