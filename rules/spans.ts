@@ -49,13 +49,6 @@ export function coverageOf(wanted: Span, spans: readonly Span[]): Coverage {
   return gapsIn(wanted, spans).length === 0 ? 'whole' : 'partial';
 }
 
-/** Time that began after the last sync is not held, although the span that sync keeps stays open. */
-export const coverageAsOf = (
-  wanted: Span,
-  spans: readonly Span[],
-  lastSync: Instant,
-): Coverage => (wanted.from > lastSync ? 'none' : coverageOf(wanted, spans));
-
 /** Covers the same time with at most `limit` spans, by bridging the shortest gaps. */
 export function atMostSpans(spans: readonly Span[], limit: number): Span[] {
   const joined = joinSpans(spans);

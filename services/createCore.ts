@@ -56,7 +56,7 @@ export async function createCore(ports: Ports): Promise<CoreServices> {
   const db = await openDatabase(ports, changes);
   const api = createApi(ports);
   const session = new Session({db, secrets, changes, api});
-  const reader = createReader(db, session, changes);
+  const reader = createReader(db, session, changes, now);
   await session.load();
 
   const status = createStore<SyncStatus>(() => ({

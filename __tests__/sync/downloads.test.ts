@@ -143,6 +143,24 @@ describe('11. held ranges', () => {
     );
   });
 
+  test('offline, intervals count within a day but do not span one that never synced', async () => {
+    await t.phone.log();
+    for (const wait of [13 * HOUR, 2 * DAY, HOUR]) {
+      t.world.clock.time += wait;
+      await t.phone.log();
+    }
+    const eruptions = await t.phone.app.predictions.latestEruptions(
+      'old-faithful',
+      4,
+    );
+    expect(eruptions.map(({interval}) => interval)).toEqual([
+      HOUR,
+      null,
+      13 * HOUR,
+      null,
+    ]);
+  });
+
   test("one geyser's range is held and kept up to date for that geyser alone", async () => {
     await t.phone.app.downloads.download(MARCH, 'grand');
     await seed([

@@ -1,5 +1,5 @@
 import type {Entry} from '../../models/entry';
-import {TEXT_LIST} from './columns';
+import {ID_LIST, idList, TEXT_LIST} from './columns';
 import type {Sql} from './sql';
 
 /** Every entry is checked again after a further restore. */
@@ -51,7 +51,7 @@ export function readLostEntries(
 
 export async function removeSalvage(sql: Sql, ids: string[]): Promise<void> {
   await sql.run(
-    `DELETE FROM salvage WHERE id IN ${TEXT_LIST}`,
-    JSON.stringify(ids),
+    `DELETE FROM salvage WHERE unhex(id, '-') IN ${ID_LIST}`,
+    idList(ids),
   );
 }

@@ -4,7 +4,8 @@ import type {Prediction} from '../../models/prediction';
 import type {Report} from '../../models/report';
 import {FOREVER, type Instant, type Span} from '../../models/time';
 import type {EntryDetail, ShownEntry} from '../../models/views';
-import {contains, type Coverage, coverageAsOf} from '../../rules/spans';
+import {brokenAtUnsyncedDays, coverageAsOf} from '../../rules/sinceLastSync';
+import {contains, type Coverage} from '../../rules/spans';
 import type {Session} from '../account/session';
 import type {Changes} from '../changes';
 import type {Database} from '../database/database';
@@ -42,7 +43,7 @@ export interface Reader {
   reports(query: ReportQuery): Promise<Report[]>;
   /** The geysers that may have reports in the span. All others have none. */
   reportedGeyserIds(span: Span): Promise<string[]>;
-  /** For this geyser, or for all. The span that sync keeps up to date ends at `FOREVER`. */
+  /** For this geyser, or for all. An interval counts only inside one span. The last one may end at `FOREVER`. */
   heldSpans(geyserId?: string): Promise<Span[]>;
   coverage(span: Span, geyserId?: string): Promise<Coverage>;
   /** Those whose centre is in the span, soonest first. */
@@ -56,6 +57,7 @@ export function createReader(
   db: Database,
   session: Session,
   changes: Changes,
+  now: () => Instant,
 ): Reader {
   /** Recomputing predictions asks about every geyser in turn, and would read these each time. */
   function untilNextChange<Value>(
@@ -69,7 +71,10 @@ export function createReader(
     };
   }
   const overlayOf = untilNextChange(sql => readOverlay(sql, session.user));
-  const holdingsOf = untilNextChange(Holdings.read);
+  const heldOf = untilNextChange(async sql => ({
+    holdings: await Holdings.read(sql),
+    lastSync: (await readFact(sql, 'lastSync'))?.serverTime ?? FOREVER,
+  }));
 
   const withOverlay = <Result>(
     work: (sql: Sql, overlay: Overlay) => Promise<Result>,
@@ -80,8 +85,6 @@ export function createReader(
     entry: id => db.read(sql => readEntryDetail(sql, session.user, id)),
     reports: query =>
       withOverlay((sql, overlay) => readReports(sql, overlay, query)),
-    heldSpans: geyserId =>
-      db.read(async sql => (await holdingsOf(sql)).of(geyserId)),
     parkPredictions: span => db.read(sql => readParkPredictions(sql, span)),
 
     reportedGeyserIds: span =>
@@ -128,13 +131,14 @@ export function createReader(
         return newestFirst(entries, limit);
       }),
 
-    coverage: (span, geyserId) =>
-      db.read(async sql =>
-        coverageAsOf(
-          span,
-          (await holdingsOf(sql)).of(geyserId),
-          (await readFact(sql, 'lastSync'))?.serverTime ?? FOREVER,
-        ),
-      ),
+    async heldSpans(geyserId) {
+      const {holdings, lastSync} = await db.read(heldOf);
+      return brokenAtUnsyncedDays(holdings.of(geyserId), lastSync, now());
+    },
+
+    async coverage(span, geyserId) {
+      const {holdings, lastSync} = await db.read(heldOf);
+      return coverageAsOf(span, holdings.of(geyserId), lastSync);
+    },
   };
 }

@@ -54,7 +54,7 @@ async function storeChangedEntries(
   await storeComments(tx, comments);
   await storeReactions(tx, reactions);
   await removeOrphanReactions(tx);
-  await removeSalvage(tx, deletedIds);
+  await removeSalvage(tx, [...changedIds, ...deletedIds]);
   tx.touch([...entries.geyserIds, ...formerGeysers.values()]);
 }
 
