@@ -8,7 +8,7 @@ import {readBackup} from '../backup/readBackup';
 import {restoreBackup} from '../backup/restore';
 import {writeBackup} from '../backup/writeBackup';
 import {databaseFileIn} from '../database/store';
-import {requireFile} from './import';
+import {keepHeapSmall, requireFile} from './bulkFiles';
 import {print} from './terminal';
 import {storeOptionsOf, withExistingStore, withStore} from './withStore';
 
@@ -53,6 +53,7 @@ async function restore(
   command: Command,
 ): Promise<void> {
   requireFile(path);
+  keepHeapSmall();
   const header = await readBackup(path);
   const copyDir = storeOptionsOf(command).dataDir;
   const copy = await withStore(command, store =>

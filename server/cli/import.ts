@@ -1,4 +1,4 @@
-import {existsSync, statSync} from 'node:fs';
+import {existsSync} from 'node:fs';
 
 import {Argument, type Command, InvalidArgumentError, Option} from 'commander';
 
@@ -8,6 +8,7 @@ import {importEruptions} from '../importing/eruptions';
 import {importGeysers} from '../importing/geysers';
 import {importPredictions} from '../importing/predictions';
 import type {ImportOptions, Summary} from '../importing/runImport';
+import {keepHeapSmall, requireFile} from './bulkFiles';
 import {createProgressBar} from './progressBar';
 import {print, tell} from './terminal';
 import {storeOptionsOf} from './withStore';
@@ -18,12 +19,6 @@ const IMPORTERS = {
   predictions: importPredictions,
 };
 const MAX_CREDIT_LENGTH = 300;
-
-export function requireFile(path: string): void {
-  if (!existsSync(path) || statSync(path).isDirectory()) {
-    throw new Error(`There is no file at ${path}.`);
-  }
-}
 
 function parseCredit(typed: string): string {
   const credit = typed.trim();
@@ -52,6 +47,7 @@ async function importFile(
   command: Command,
 ): Promise<void> {
   requireFile(path);
+  keepHeapSmall();
   const where = storeOptionsOf(command);
   // A dry run creates no data folder. A new database in memory gives the same counts.
   const inMemory = options.dryRun && !existsSync(databaseFileIn(where.dataDir));

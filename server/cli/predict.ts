@@ -1,15 +1,11 @@
 import type {Command} from 'commander';
 
-import type {Instant} from '../../models/time';
-import {parkClockOf, parkDayOf} from '../../rules/parkTime';
+import {parkClockOf} from '../../rules/parkTime';
 import {readCatalogue} from '../importing/catalogue';
 import {announce, toAnnounced} from '../importing/predictions';
 import {parseTypedWindow, type TypedWindow} from '../importing/typedPrediction';
-import {print, tell} from './terminal';
+import {parkMoment, print, tell} from './terminal';
 import {withExistingStore} from './withStore';
-
-const inParkTime = (instant: Instant): string =>
-  `${parkDayOf(instant)} ${parkClockOf(instant)}`;
 
 export function addPredictCommand(program: Command): void {
   program
@@ -33,7 +29,7 @@ export function addPredictCommand(program: Command): void {
             toAnnounced({geyser, ...times, computedAt: null}, catalogue, now),
           ]);
           print(
-            `${catalogue.require(geyser).name}: ${inParkTime(times.centre)} park time, window ${parkClockOf(times.windowStart)} to ${parkClockOf(times.windowEnd)}`,
+            `${catalogue.require(geyser).name}: ${parkMoment(times.centre)} park time, window ${parkClockOf(times.windowStart)} to ${parkClockOf(times.windowEnd)}`,
           );
           if (times.windowEnd < now) {
             tell(

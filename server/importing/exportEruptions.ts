@@ -2,10 +2,10 @@ import {stringify} from 'csv-stringify/sync';
 
 import {toIso} from '../../models/time';
 import {tablePages} from '../backup/tablePages';
-import {entryOfRow} from '../database/entries';
 import {readGeysers} from '../database/geysers';
 import type {Db} from '../database/tables';
 import {guardFormula} from '../files/cells';
+import {publicEntry} from '../reading/rows';
 
 const COLUMNS = [
   'id',
@@ -30,7 +30,9 @@ export async function* eruptionsAsCsv(db: Db): AsyncGenerator<string> {
   );
   yield stringify([COLUMNS]);
   for await (const rows of tablePages(db, 'entries', ['time', 'id'])) {
-    const entries = rows.filter(row => row.kind === 'eruption').map(entryOfRow);
+    const entries = rows
+      .filter(row => row.kind === 'eruption')
+      .map(publicEntry);
     yield stringify(
       entries.map(entry => [
         entry.id,
