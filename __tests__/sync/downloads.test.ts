@@ -98,6 +98,19 @@ describe('10. the cursor', () => {
     ).toEqual([]);
   });
 
+  test('a deletion between a first upload and the first pull is not missed', async () => {
+    await seed(series(100, NOON, 90 * MINUTE));
+    const fresh = await t.world.phone({user: t.user, synced: false});
+    const id = await fresh.log({time: NOON - 20 * DAY});
+    fresh.intercept('/sync', async (_request, forward) => {
+      const {accessToken: token} = await t.world.server.signInAs(t.user);
+      await t.world.server.request('DELETE', `/entries/${id}`, {token});
+      return forward();
+    });
+    await fresh.sync();
+    expect(await fresh.app.reader.entry(id)).toBeNull();
+  });
+
   test('an older answer does not bring back a deleted entry', async () => {
     const reader = await t.world.phone();
     const id = await t.phone.log();
