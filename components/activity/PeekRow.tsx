@@ -1,4 +1,10 @@
-import {type ReactElement, type ReactNode, useContext, useMemo} from 'react';
+import {
+  type ReactElement,
+  type ReactNode,
+  useContext,
+  useEffect,
+  useMemo,
+} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {StyleProp, ViewStyle} from 'react-native';
 import {
@@ -46,6 +52,11 @@ export function PeekRow({
           .onFinalize(() => entryId && peek?.leave(entryId)),
       ),
     [entryId, peek, row.testID],
+  );
+  // A row that goes from under the pointer is never left by it.
+  useEffect(
+    () => () => void (entryId && peek?.leave(entryId)),
+    [entryId, peek],
   );
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">

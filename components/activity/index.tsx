@@ -16,8 +16,8 @@ import {type DayView, type Order, OTHER_ORDER} from './rows';
 import type {Saved} from './useScrollToSaved';
 
 const SORT_ICONS = {
-  newest: 'sort-clock-descending-outline',
-  oldest: 'sort-clock-ascending-outline',
+  newest: 'sort-clock-ascending-outline',
+  oldest: 'sort-clock-descending-outline',
   name: 'sort-alphabetical-ascending',
 } as const;
 

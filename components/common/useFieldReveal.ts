@@ -63,6 +63,7 @@ export function useFieldReveal(): RevealingScroll {
       attachContent: content => void (form.current.content = content),
       scrollProps: {
         scrollEventThrottle: 32,
+        onContentSizeChange: () => reveal(form.current.followed),
         onScroll: ({nativeEvent}) => {
           form.current.top = nativeEvent.contentOffset.y;
         },

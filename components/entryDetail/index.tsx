@@ -65,7 +65,7 @@ export function EntryDetailScreen({
   const {entry} = record;
   const isAuthor = entry.authorId === user?.id;
   const reactions = user ? (
-    <Reactions key={entry.id} detail={record} userId={user.id} />
+    <Reactions key={`reactions ${entry.id}`} detail={record} userId={user.id} />
   ) : (
     <LockedReactions />
   );
@@ -92,6 +92,7 @@ export function EntryDetailScreen({
       {isAuthor && reactions}
       {entry.status !== 'hidden' && (
         <Comments
+          key={entry.id}
           detail={record}
           signedIn={user !== null}
           draft={draft}

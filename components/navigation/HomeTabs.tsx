@@ -4,7 +4,7 @@ import {
   createBottomTabNavigator,
 } from '@react-navigation/bottom-tabs';
 import type {ReactElement} from 'react';
-import {enableScreens} from 'react-native-screens';
+import {enableScreens, screensEnabled} from 'react-native-screens';
 
 import {ActivityScreen} from '../activity';
 import {ForYouScreen} from '../forYou';
@@ -16,7 +16,9 @@ import type {TabRoutes} from './routes';
 import {TabBar} from './TabBar';
 
 // The default on phones. In the browser it takes hidden tabs out of the keyboard's reach.
-enableScreens();
+if (!screensEnabled()) {
+  enableScreens();
+}
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
 
