@@ -34,6 +34,8 @@ function phone(platform) {
     resolver: '<rootDir>/__tests__/support/jest/resolver.js',
     moduleNameMapper: {
       '\\.svg$': '<rootDir>/__tests__/support/jest/svg.js',
+      // The server runs in these tests too, and cannot load this package's browser build.
+      '^yaml$': require.resolve('yaml'),
     },
     setupFiles: ['<rootDir>/__tests__/support/jest/deviceMocks.js'],
     transform: {'\\.mjs$': preset.transform['\\.[jt]sx?$']},
