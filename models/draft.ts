@@ -1,6 +1,7 @@
 import {z} from 'zod';
 
 import {ENTRY_KINDS, entrySchema, ERUPTION_TYPES} from './entry';
+import {apiErrorSchema} from './problem';
 
 /** Log Entry's fields as they were typed, right or wrong. */
 const formSchema = z.object({
@@ -32,7 +33,12 @@ const purposeSchema = z.discriminatedUnion('is', [
       syncState: z.enum(['synced', 'pending', 'failed']),
     }),
   }),
-  z.object({is: z.literal('mend'), seq: z.int(), entryId: z.string()}),
+  z.object({
+    is: z.literal('mend'),
+    seq: z.int(),
+    entryId: z.string(),
+    error: apiErrorSchema.nullable(),
+  }),
 ]);
 
 /** An entry that is being timed or filled in. It stays on the phone until it is saved or discarded. */

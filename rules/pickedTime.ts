@@ -13,6 +13,12 @@ export function minuteOfClock(clock: string): number {
   return hours * 60 + minutes;
 }
 
+/** `HH:MM` for `9:05`, `0905` or `9.05`, as number pads have no colon. Null for anything else. */
+export function readTypedClock(typed: string): string | null {
+  const parts = /^([01]?\d|2[0-3])[:.]?([0-5]\d)$/.exec(typed.trim());
+  return parts && `${parts[1].padStart(2, '0')}:${parts[2]}`;
+}
+
 export const parkMinuteOf = (instant: Instant): number =>
   minuteOfClock(parkClockOf(instant));
 

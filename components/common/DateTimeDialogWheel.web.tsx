@@ -1,5 +1,7 @@
 import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
 
+import {readTypedClock} from '../../rules/pickedTime';
 import {fonts, sizes, useTheme} from '../../stylesheets';
 import type {WheelProps} from './DateTimeDialogValue';
 
@@ -11,15 +13,23 @@ export function DateTimeDialogWheel({
   max,
   onChange,
 }: WheelProps): ReactElement {
+  const {t} = useTranslation();
+  const isDate = mode === 'date';
   const {colors, dark} = useTheme();
   return (
     <input
-      type={mode}
+      // A browser's own time field follows its locale, and may not have the 24-hour clock.
+      type={isDate ? 'date' : 'text'}
+      inputMode="numeric"
+      placeholder={t('logging.clockFormat')}
       aria-label={label}
-      value={value}
+      defaultValue={value}
+      onFocus={({target}) => target.select()}
       min={min}
       max={max}
-      onChange={event => onChange(event.target.value)}
+      onChange={({target}) =>
+        onChange(isDate ? target.value : (readTypedClock(target.value) ?? ''))
+      }
       style={{
         boxSizing: 'border-box',
         width: '100%',

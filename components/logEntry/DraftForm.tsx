@@ -1,4 +1,4 @@
-import {type ReactElement, useState} from 'react';
+import {type ReactElement, useLayoutEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useStore} from 'zustand';
 
@@ -7,11 +7,12 @@ import type {ShownEntry} from '../../models/views';
 import {holdsWork, timeOf} from '../../rules/drafts';
 import {parkDayOf} from '../../rules/parkTime';
 import {Banner} from '../common/Banner';
-import {Button} from '../common/Button';
+import {IconButton} from '../common/Button';
 import {ConfirmDialog} from '../common/Dialog';
 import {flashError, flashSuccess} from '../common/flash';
 import {formatMoment} from '../common/formatTime';
 import {FormPage} from '../common/FormPage';
+import {problemWords} from '../common/problemWords';
 import {useAction} from '../common/useAction';
 import {useGeyserName} from '../common/useGeysers';
 import {useNow} from '../common/useNow';
@@ -19,7 +20,7 @@ import {useServices} from '../common/useServices';
 import {useAppNavigation} from '../navigation/useAppNavigation';
 import {StopwatchBar} from '../stopwatch/StopwatchBar';
 import {DiscardDialog} from './DiscardDialog';
-import {EntryFields} from './EntryFields';
+import {FormFields} from './FormFields';
 import {NotStoredBanner} from './NotStoredBanner';
 import type {Choices} from './pickerSections';
 import {SaveButtons} from './SaveButtons';
@@ -54,6 +55,24 @@ export function DraftForm({
   const [repeated, setRepeated] = useState<ShownEntry | null>(null);
   const [isDiscarding, setDiscarding] = useState(false);
 
+  const canDiscard = holdsWork(draft);
+  const discardLabel = t(
+    `logging.draft.${draft.purpose.is === 'new' ? 'discardEntry' : 'discardChanges'}`,
+  );
+  useLayoutEffect(() => {
+    navigation.setOptions({
+      headerRight: () =>
+        canDiscard && (
+          <IconButton
+            icon="trash-can-outline"
+            tone="onBar"
+            label={discardLabel}
+            onPress={() => setDiscarding(true)}
+          />
+        ),
+    });
+  }, [navigation, canDiscard, discardLabel]);
+
   const save = useAction(async (allowRepeat: boolean) => {
     const outcome = await logging.save(draft.id, {allowRepeat});
     if (outcome.is === 'repeat') {
@@ -79,30 +98,31 @@ export function DraftForm({
     <FormPage
       error={save.error}
       footer={
-        <SaveButtons
-          draft={draft}
-          busy={save.busy}
-          onSave={() => void save.run(false)}
-        />
+        <>
+          {!save.error && <NotStoredBanner />}
+          <SaveButtons
+            draft={draft}
+            busy={save.busy}
+            onSave={() => void save.run(false)}
+          />
+        </>
       }>
       {notice}
+      {draft.purpose.is === 'mend' && draft.purpose.error && (
+        <Banner
+          kind="warning"
+          text={t('logging.draft.refused', {
+            reason: problemWords(draft.purpose.error),
+          })}
+        />
+      )}
       {draft.stopwatch && (
         <StopwatchBar draftId={draft.id} stopwatch={draft.stopwatch} />
       )}
       {isVisitor && (
         <Banner icon="account-outline" text={t('logging.save.signInHint')} />
       )}
-      <EntryFields draft={draft} choices={choices} problems={save} />
-      <NotStoredBanner />
-      {holdsWork(draft) && (
-        <Button
-          kind="dangerOutline"
-          label={t(
-            `logging.draft.${draft.purpose.is === 'new' ? 'discardEntry' : 'discardChanges'}`,
-          )}
-          onPress={() => setDiscarding(true)}
-        />
-      )}
+      <FormFields draft={draft} choices={choices} problems={save} />
       {isDiscarding && (
         <DiscardDialog
           draft={draft}

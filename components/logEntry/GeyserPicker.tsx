@@ -99,6 +99,7 @@ export function GeyserPicker({
           <FieldRevealContext value={null}>
             <Field
               label={t('logging.picker.search')}
+              placeholder={t('logging.picker.searchExample')}
               value={query}
               onChangeText={setQuery}
               autoCorrect={false}

@@ -27,7 +27,7 @@ export function LinkFields({
           label={t('logging.form.link', {number: index + 1})}
           hint={t('logging.form.linkHint')}
           error={errorFor(`attachments.${index}`)}
-          placeholder="https://"
+          placeholder={t('logging.form.linkExample')}
           inputMode="url"
           autoCapitalize="none"
           autoCorrect={false}

@@ -2,7 +2,7 @@ import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
-import type {Instant} from '../../models/time';
+import {type Instant, MINUTE} from '../../models/time';
 import {isPhoneOnParkTime, parkClockOf, parkDayOf} from '../../rules/parkTime';
 import {
   parkMinuteOf,
@@ -36,12 +36,15 @@ export function WhenField({
   const zone = isPhoneOnParkTime(value) ? '' : 'InPark';
   const day = nameDay(parkDayOf(value), parkDayOf(now));
   const clock = parkClockOf(value);
+  const isThisMinute = Math.floor(value / MINUTE) === Math.floor(now / MINUTE);
   const close = (): void => setPicking(null);
 
   return (
     <Labelled
       label={t(`logging.form.when${zone}`)}
-      hint={formatFromNow(value, now)}
+      hint={
+        isThisMinute ? t('logging.form.justNow') : formatFromNow(value, now)
+      }
       error={error}>
       <View style={styles.pair}>
         <PickerButton

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useStore} from 'zustand';
 
+import {HOUR, SECOND} from '../../models/time';
 import {isForgotten, isRunning} from '../../rules/stopwatch';
 import {space, themedStyles} from '../../stylesheets';
 import {Banner} from '../common/Banner';
@@ -62,7 +63,11 @@ export function StopwatchScreen({
             {geyserName(draft.form.geyserId)}
           </Text>
         ) : null}
-        <Face seconds={seconds} allowFontScaling={false} style={styles.face} />
+        <Face
+          seconds={seconds}
+          allowFontScaling={false}
+          style={[styles.face, seconds >= HOUR / SECOND && styles.withHours]}
+        />
         <Text tone="quiet" centred>
           {stopwatch
             ? t(`logging.stopwatch.${running ? 'running' : 'stopped'}`, {time})
@@ -130,6 +135,7 @@ const useStyles = themedStyles(() => ({
     gap: space.xs,
   },
   face: {fontSize: 84, lineHeight: 100},
+  withHours: {fontSize: 68},
   main: {minHeight: 96},
   pair: {flexDirection: 'row', gap: space.md},
   half: {flex: 1},

@@ -114,22 +114,24 @@ export class DraftShelf {
 
   /** What a visitor began goes with them into their account. Nothing else changes hands. */
   private turnTo(key: string): Promise<void> {
-    this.store.setState({drafts: this.key === VISITOR_KEY ? this.drafts : []});
+    const carried = this.key === VISITOR_KEY ? this.drafts : [];
     this.key = key;
+    this.newest.set(key, carried);
+    this.store.setState({drafts: carried});
     return this.turns.runExclusive(async () => {
       const adopted = key === VISITOR_KEY ? [] : await this.read(VISITOR_KEY);
       const stored = [...adopted, ...(await this.read(key))];
       const settled = await Promise.all(stored.map(this.parts.isSettled));
-      if (key !== this.key) {
-        return;
-      }
-      const open = stored.filter((_, index) => !settled[index]);
-      const byId = new Map(
-        [...open, ...this.drafts].map(draft => [draft.id, draft]),
-      );
+      // While the disk was read, drafts may have been made, and the user may have left again.
+      const isCurrent = key === this.key;
+      const open = stored.filter((_, index) => !(isCurrent && settled[index]));
+      const live = isCurrent ? this.drafts : (this.newest.get(key) ?? []);
+      const byId = new Map([...open, ...live].map(draft => [draft.id, draft]));
       const drafts = [...byId.values()];
-      this.store.setState({drafts});
       this.newest.delete(key);
+      if (isCurrent) {
+        this.store.setState({drafts});
+      }
       const isWritten =
         stored.length + drafts.length > 0 && (await this.write(key, drafts));
       if (isWritten && adopted.length > 0) {

@@ -24,9 +24,14 @@ export async function draftToMend(
   if (item?.write.op !== 'create' && item?.write.op !== 'edit') {
     return undefined;
   }
-  const {key, write} = item;
+  const {key, write, error} = item;
   const entryId = write.op === 'create' ? write.body.id : write.entryId;
-  return untouchedDraft(key, formOf(write.body), {is: 'mend', seq, entryId});
+  return untouchedDraft(key, formOf(write.body), {
+    is: 'mend',
+    seq,
+    entryId,
+    error,
+  });
 }
 
 /** The latest half-filled form for a new entry. One with a stopwatch is reached through that. */

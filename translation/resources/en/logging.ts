@@ -1,5 +1,6 @@
 export const logging = {
   ok: 'OK',
+  clockFormat: 'HH:MM, 24-hour',
   editTitle: 'Edit entry',
   form: {
     geyser: 'Geyser',
@@ -13,6 +14,7 @@ export const logging = {
     time: 'Time',
     timeInPark: 'Time (park time)',
     timeChosen: 'Time: {{clock}}',
+    justNow: 'Just now',
     uncertainty: 'Uncertainty (minutes)',
     uncertaintyHint: 'How far off the time may be, from 0 to 120.',
     type: 'Eruption type',
@@ -29,6 +31,7 @@ export const logging = {
     text: 'Note text',
     textHint: 'What did the geyser do?',
     link: 'Link {{number}}',
+    linkExample: 'https://',
     linkHint: 'YouTube, Vimeo, Flickr, Imgur or Google Photos.',
     addLink: 'Add a video or photo link',
     removeLink: 'Remove link {{number}}',
@@ -51,6 +54,7 @@ export const logging = {
   draft: {
     resumed: 'Your unfinished entry from {{time}}.',
     resumedEdit: 'Your unsaved changes are back.',
+    refused: 'The upload failed. {{reason}}',
     startNew: 'New entry',
     notStored:
       'The phone could not store what you have timed or typed. Keep the app open, and free some space.',
@@ -67,6 +71,7 @@ export const logging = {
   },
   picker: {
     search: 'Search geysers',
+    searchExample: 'Part of a name',
     noMatch: 'No geyser has that name',
     noMatchHint: 'Try fewer letters.',
     near_you: 'Near you',
@@ -92,7 +97,7 @@ export const logging = {
     show: 'Show nearby',
     allow: 'Use my location',
     settings: 'Open settings',
-    inBrowser: 'Allow it in the browser’s settings',
+    inBrowser: 'Location is blocked in this browser',
   },
   stopwatch: {
     start: 'Start',
@@ -104,7 +109,7 @@ export const logging = {
     ready: 'Tap Start when the eruption begins.',
     running: 'Running since {{time}}',
     stopped: 'Started {{time}}, stopped',
-    keepsRunning: 'It keeps running if you leave this screen or close the app.',
+    keepsRunning: 'It keeps running when you close the app.',
     useHint: 'Use puts the start time and the duration into the entry.',
     overTime: '10 h+',
     forgotten:

@@ -15,17 +15,17 @@ import {LinkFields} from './LinkFields';
 import type {Choices} from './pickerSections';
 import {WhenField} from './WhenField';
 
-interface EntryFieldsProps {
+interface FormFieldsProps {
   draft: Draft;
   choices: Choices;
   problems: Pick<Action<[]>, 'errorFor' | 'clear'>;
 }
 
-export function EntryFields({
+export function FormFields({
   draft,
   choices,
   problems: {errorFor, clear},
-}: EntryFieldsProps): ReactElement {
+}: FormFieldsProps): ReactElement {
   const {t} = useTranslation();
   const {logging} = useServices();
   const {form} = draft;
@@ -48,6 +48,15 @@ export function EntryFields({
     return {...field, onChangeText: onChange};
   }
 
+  const fields = {
+    geyser: bind('geyserId'),
+    time: bind('time'),
+    type: bind('type'),
+    duration: bind('durationSec'),
+    uncertainty: bindText('uncertaintyMin'),
+    text: bindText('text'),
+  };
+
   const text = (
     <Field
       multiline
@@ -55,7 +64,7 @@ export function EntryFields({
       hint={
         isEruption ? t('logging.form.optional') : t('logging.form.textHint')
       }
-      {...bindText('text')}
+      {...fields.text}
       error={
         isLongerThan(form.text.trim(), LIMITS.text)
           ? t('problems.text_too_long')
@@ -66,7 +75,7 @@ export function EntryFields({
 
   return (
     <>
-      <GeyserField choices={choices} {...bind('geyserId')} />
+      <GeyserField choices={choices} {...fields.geyser} />
       {/* What is being timed is an eruption. As a note it would lose its duration. */}
       {!draft.stopwatch && (
         <Segmented
@@ -82,7 +91,7 @@ export function EntryFields({
           }}
         />
       )}
-      <WhenField {...bind('time')} value={timeOf(draft)} />
+      <WhenField {...fields.time} value={timeOf(draft)} />
       {isEruption ? (
         <>
           <Labelled
@@ -95,10 +104,10 @@ export function EntryFields({
                 value,
                 label: t(`common.eruptionType.${value}`),
               }))}
-              {...bind('type')}
+              {...fields.type}
             />
           </Labelled>
-          <DurationField draft={draft} {...bind('durationSec')} />
+          <DurationField draft={draft} {...fields.duration} />
         </>
       ) : (
         text
@@ -108,7 +117,7 @@ export function EntryFields({
         hint={t('logging.form.uncertaintyHint')}
         placeholder="0"
         inputMode="numeric"
-        {...bindText('uncertaintyMin')}
+        {...fields.uncertainty}
       />
       {isEruption && text}
       <LinkFields
