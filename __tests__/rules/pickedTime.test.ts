@@ -5,6 +5,7 @@ import {parkClockOf, parkDayOf} from '../../rules/parkTime';
 import {
   clockOfMinute,
   minuteOfClock,
+  readTypedClock,
   withPickedClock,
   withPickedDay,
 } from '../../rules/pickedTime';
@@ -45,6 +46,18 @@ test('confirming the same minute or day keeps the seconds', () => {
   const now = '2023-06-15T14:00:42-06:00';
   expect(pickClock('14:00', now)).toBe(utc(now));
   expect(pickDay('2023-06-15', now)).toBe(utc(now));
+});
+
+test('a typed time needs no colon, and must be on the clock', () => {
+  expect(['9:05', '905', '0905', ' 23.59 '].map(readTypedClock)).toEqual([
+    '09:05',
+    '09:05',
+    '09:05',
+    '23:59',
+  ]);
+  expect(
+    ['', '9', '24:00', '12:60', '1:5', '6:30 pm'].map(readTypedClock),
+  ).toEqual(Array(6).fill(null));
 });
 
 describe('on the 23-hour day', () => {
