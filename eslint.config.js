@@ -27,7 +27,7 @@ const LAYERS = {
     'translation/resources/en/problems.ts',
     'package.json',
   ],
-  services: ['rules', 'models', 'translation', 'package.json'],
+  services: ['rules', 'models', 'translation', 'app.json'],
   stylesheets: ['models'],
   components: [
     'services',
@@ -160,6 +160,7 @@ module.exports = defineConfig(
         'error',
         {
           mode: 'jsx-only',
+          callees: {exclude: ['t', 'format\\w+', 'includes']},
           'jsx-attributes': {
             include: [
               'label',

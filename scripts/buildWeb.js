@@ -1,6 +1,7 @@
 // Builds the browser app into WEB_DIR (dist/web by default).
 const fs = require('node:fs');
 const path = require('node:path');
+const {gzipSync} = require('node:zlib');
 
 const {lock} = require('proper-lockfile');
 const {generateSW} = require('workbox-build');
@@ -26,6 +27,8 @@ async function addOfflineCopy() {
     globIgnores: ['demo-stream/**'],
     swDest: path.join(STAGE, 'sw.js'),
     maximumFileSizeToCacheInBytes: 20 * 1024 * 1024,
+    // These can come from the browser's cache, so a first visit downloads them once.
+    dontCacheBustURLsMatching: /[.-][0-9a-f]{32}[.@]/,
     ignoreURLParametersMatching: [/./],
     inlineWorkboxRuntime: true,
     cleanupOutdatedCaches: true,
@@ -36,6 +39,19 @@ async function addOfflineCopy() {
   });
   if (warnings.length > 0) {
     throw new Error(`The offline copy is incomplete: ${warnings.join(' ')}`);
+  }
+}
+
+/** The server sends these as they are, instead of compressing megabytes for each visitor. */
+function addCompressedCopies() {
+  for (const name of fs.readdirSync(STAGE, {recursive: true})) {
+    const file = path.join(STAGE, name);
+    if (/^_expo.*\.js$|\.(ttf|wasm)$/.test(name)) {
+      fs.writeFileSync(
+        `${file}.gz`,
+        gzipSync(fs.readFileSync(file), {level: 9}),
+      );
+    }
   }
 }
 
@@ -73,6 +89,7 @@ main(async () => {
       fs.cpSync(path.join(BARLOW, source), path.join(STAGE, 'fonts', name));
     }
     await addOfflineCopy();
+    addCompressedCopies();
     replaceBuild(target);
   } finally {
     await unlock();

@@ -3,12 +3,17 @@ import path from 'node:path';
 
 import {AndroidConfig, IOSConfig} from 'expo/config-plugins';
 
+import {expo} from '../../app.json';
 import {version} from '../../package.json';
 
 const ROOT = path.resolve(__dirname, '../..');
 const read = (file: string) => readFileSync(path.join(ROOT, file), 'utf8');
 const matches = (text: string, pattern: RegExp) =>
   [...text.matchAll(pattern)].map(([, found]) => found);
+
+test("the browser build has the package's version", () => {
+  expect(expo.version).toBe(version);
+});
 
 describe('iOS', () => {
   const plist = read('ios/GeyserActivityTracker/Info.plist');
