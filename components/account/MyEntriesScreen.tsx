@@ -75,6 +75,7 @@ export function MyEntriesScreen({
         />
       )}
       <FlatList
+        testID="own-entries"
         data={entries}
         keyExtractor={entry => entry.id}
         renderItem={({item}) => (

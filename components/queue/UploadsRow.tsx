@@ -9,9 +9,7 @@ import {useAppNavigation} from '../navigation/useAppNavigation';
 export function UploadsRow(): ReactElement {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
-  const {data} = useLocalQuery(['queue', 'counts'], ({queue}) =>
-    queue.counts(),
-  );
+  const {data} = useLocalQuery(['uploadCounts'], ({queue}) => queue.counts());
   const counts = [
     data?.pending && t('queue.waiting', {count: data.pending}),
     data?.failed && t('queue.failed', {count: data.failed}),

@@ -42,7 +42,8 @@ export function QueueScreen(): ReactElement {
   const lost = useLostEntries();
   const query = useQueue();
   const items = query.data;
-  if (!items) {
+  // A list left over from an earlier visit could claim that everything is uploaded.
+  if (!items || (query.isStale && !query.isFetchedAfterMount)) {
     return (
       <Screen>
         <QueryFallback query={query} />
