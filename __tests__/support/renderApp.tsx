@@ -1,4 +1,5 @@
 import {NavigationContainer} from '@react-navigation/native';
+import {timeoutManager} from '@tanstack/react-query';
 import {act, render} from '@testing-library/react-native';
 import type {ReactElement} from 'react';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
@@ -10,6 +11,14 @@ import type {Services} from '../../services/createServices';
 import {startTranslation} from '../../translation';
 
 startTranslation({});
+
+// The cache drops unused results after some minutes, which must not keep Jest running.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delay) => setTimeout(callback, delay).unref(),
+  clearTimeout: timer => clearTimeout(timer),
+  setInterval: (callback, delay) => setInterval(callback, delay).unref(),
+  clearInterval: timer => clearInterval(timer),
+});
 
 const TABS = ['Activity', 'ForYou', 'Geysers', 'Predictions', 'Webcam'];
 
