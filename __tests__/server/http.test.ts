@@ -1,6 +1,6 @@
 import {mkdirSync, writeFileSync} from 'node:fs';
 import {dirname, join} from 'node:path';
-import {gunzipSync} from 'node:zlib';
+import {gunzipSync, gzipSync} from 'node:zlib';
 
 import {sql} from 'kysely';
 
@@ -189,6 +189,24 @@ describe('the browser build', () => {
     });
     expect(bundle.headers['cache-control']).toContain('immutable');
     expect(gunzipSync(bundle.rawPayload).toString()).toBe(CODE);
+  });
+
+  test("sends the build's own compressed copy of a file", async () => {
+    const webDir = build();
+    const copy = gzipSync(CODE, {level: 1});
+    writeFileSync(join(webDir, `${BUNDLE}.gz`), copy);
+    const {app} = await open({webDir});
+    const {rawPayload, headers} = await app.inject({
+      url: `/${BUNDLE}`,
+      headers: {'accept-encoding': 'br, gzip'},
+    });
+    expect(rawPayload.equals(copy)).toBe(true);
+    expect(headers).toMatchObject({
+      'content-encoding': 'gzip',
+      'content-type': expect.stringContaining('javascript'),
+      vary: expect.stringMatching(/accept-encoding/i),
+      'cache-control': expect.stringContaining('immutable'),
+    });
   });
 
   test.each([

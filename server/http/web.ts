@@ -56,13 +56,17 @@ export async function serveBrowserBuild(
   await app.register(serveStatic, {
     root: resolve(webDir),
     dotfiles: 'ignore',
+    preCompressed: true,
     cacheControl: false,
-    setHeaders: (response, file) =>
+    setHeaders(response, file) {
+      // The plugin leaves this out when it sends a compressed copy.
+      response.setHeader('vary', 'accept-encoding');
       response.setHeader(
         'cache-control',
         HASHED_NAME.test(basename(file))
           ? 'public, max-age=31536000, immutable'
           : 'no-cache',
-      ),
+      );
+    },
   });
 }
