@@ -1,3 +1,5 @@
+const {availableParallelism} = require('node:os');
+
 const ES_MODULES = 'd3-|internmap';
 
 const shared = {
@@ -48,5 +50,5 @@ function phone(platform) {
 module.exports = {
   projects: [node, phone('ios'), phone('android')],
   testTimeout: 60_000,
-  maxWorkers: '100%',
+  maxWorkers: Math.min(availableParallelism(), 4),
 };

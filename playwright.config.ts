@@ -1,3 +1,4 @@
+import {availableParallelism} from 'node:os';
 import path from 'node:path';
 
 import {defineConfig} from '@playwright/test';
@@ -11,7 +12,7 @@ export default defineConfig({
   // Playwright empties this folder, so runs on different builds each get their own.
   outputDir: path.join('test-results', path.basename(WEB_DIR ?? 'web')),
   fullyParallel: true,
-  workers: '100%',
+  workers: Math.min(availableParallelism(), 4),
   timeout: 90_000,
   expect: {timeout: 15_000},
   reporter: 'list',

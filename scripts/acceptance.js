@@ -3,7 +3,7 @@ const fs = require('node:fs');
 const path = require('node:path');
 
 const {ROOT, main, tool} = require('./run');
-const {ensureBrowser, ensureBuilt, ensureInstalled} = require('./setUp');
+const {ensureBrowser, ensureRunnable} = require('./setUp');
 
 const FOLDER = 'e2e/acceptance';
 
@@ -23,11 +23,10 @@ function filesOf(numbers) {
   });
 }
 
-main(() => {
+main(async () => {
   const numbers = process.argv.slice(2);
   const chosen = numbers.length > 0 ? filesOf(numbers) : [FOLDER];
-  ensureInstalled();
+  await ensureRunnable();
   ensureBrowser();
-  ensureBuilt();
   tool('playwright', ['test', ...chosen]);
 });

@@ -1,7 +1,4 @@
 const {main} = require('./run');
-const {ensureBuilt, ensureInstalled} = require('./setUp');
+const {ensureRunnable} = require('./setUp');
 
-main(() => {
-  ensureInstalled();
-  ensureBuilt();
-});
+main(ensureRunnable);

@@ -1,4 +1,6 @@
 // Brings a checkout up to date. Each step does nothing when nothing is missing.
+const {spawn, spawnSync} = require('node:child_process');
+const {once} = require('node:events');
 const fs = require('node:fs');
 const path = require('node:path');
 
@@ -51,12 +53,13 @@ function ensureInstalled() {
     );
   }
   if (!isInstalled()) {
-    console.error('Installing packages. This takes a few minutes, once.');
+    console.error('Installing packages.');
     // The last two undo what an enclosing `npm install --global` hands down.
     npm(
       [
         'ci',
         '--include=dev',
+        '--ignore-scripts',
         '--no-audit',
         '--no-fund',
         '--global=false',
@@ -65,8 +68,26 @@ function ensureInstalled() {
       PROGRESS,
     );
   }
-  // A patch can be newer than the install.
   applyPatches();
+}
+
+/** Apart from the install, so that other steps can use the other cores while SQLite compiles. */
+async function ensureAddons() {
+  const probe = 'require("argon2"); require("better-sqlite3")()';
+  if (spawnSync(process.execPath, ['-e', probe], {cwd: ROOT}).status === 0) {
+    return;
+  }
+  console.error('Building SQLite for this Node. It can take minutes, once.');
+  const rebuild = spawn('npm', ['rebuild', 'argon2', 'better-sqlite3'], {
+    cwd: ROOT,
+    ...PROGRESS,
+  });
+  const [status] = await once(rebuild, 'exit');
+  if (status !== 0) {
+    throw new Error(
+      'SQLite did not build. Without a download, it needs python3, make and a C++ compiler.',
+    );
+  }
 }
 
 function lastChange(file) {
@@ -88,6 +109,14 @@ function ensureBuilt(webDir = process.env.WEB_DIR || 'dist/web') {
     });
   }
   run(process.execPath, ['scripts/buildServer.js'], PROGRESS);
+}
+
+/** All that it takes to run the server with the browser app. */
+async function ensureRunnable() {
+  ensureInstalled();
+  const addons = ensureAddons();
+  ensureBuilt();
+  await addons;
 }
 
 function installDebianChromium() {
@@ -127,4 +156,11 @@ function ensureBrowser() {
   }
 }
 
-module.exports = {applyPatches, ensureBrowser, ensureBuilt, ensureInstalled};
+module.exports = {
+  applyPatches,
+  ensureAddons,
+  ensureRunnable,
+  ensureBrowser,
+  ensureBuilt,
+  ensureInstalled,
+};
