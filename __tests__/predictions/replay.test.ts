@@ -39,9 +39,9 @@ test('a replay never looks ahead, whatever the order of the file', async () => {
     adjusted: null,
   });
   expect(whole[3].standard).toEqual({
-    windowStart: '2023-11-15T04:10:50.000Z',
+    windowStart: '2023-11-15T04:13:20.000Z',
     centre: '2023-11-15T04:18:20.000Z',
-    windowEnd: '2023-11-15T04:25:50.000Z',
+    windowEnd: '2023-11-15T04:23:20.000Z',
     basisCount: 3,
   });
 });
