@@ -1,7 +1,8 @@
 import {DAY} from '../../models/time';
 import {curate} from '../../server/curation/actions';
+import {TABLE_NAMES} from '../../server/database/tables';
 import {killAt} from '../support/sqliteFaults';
-import {loseAnswer} from '../support/transport';
+import {injectInto, loseAnswer} from '../support/transport';
 import {type Phone, worldForEachTest} from '../support/world';
 
 const t = worldForEachTest();
@@ -212,4 +213,20 @@ test("a stranger's sign-up with the same address does not set the owner's passwo
   ).rejects.toMatchObject({
     problems: [{code: 'credentials_wrong'}],
   });
+});
+
+test("a deleted entry's text is nowhere on the server, and a late repeat does not bring it back", async () => {
+  const id = await t.phone.log({text: 'regretted'});
+  await t.phone.sync();
+  const upload = t.phone.requests.find(({url}) => url.startsWith('/batch'))!;
+  await t.phone.app.journal.deleteEntry(id);
+  await t.phone.sync();
+  await injectInto(t.world.server.app)(upload);
+
+  const {db} = t.world.server.store;
+  for (const table of TABLE_NAMES) {
+    expect(
+      JSON.stringify(await db.selectFrom(table).selectAll().execute()),
+    ).not.toContain('regretted');
+  }
 });

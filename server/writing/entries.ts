@@ -2,6 +2,7 @@ import type {User} from '../../models/account';
 import type {Entry} from '../../models/entry';
 import {wholeSecond} from '../../models/time';
 import type {EntryEdit, NewEntry} from '../../models/writes';
+import {firstVersion} from '../../rules/firstVersion';
 import {
   checkEntryEdit,
   checkNewEntry,
@@ -14,6 +15,7 @@ import type {Db, EntryRow} from '../database/tables';
 import {plainEntry, plainEntrySchema} from '../reading/plain';
 import {publicEntry} from '../reading/rows';
 import {refusal, refuseIfBroken} from '../refusal';
+import {forgetAnswersAbout} from './receipts';
 import {DONE, resultOf, type WriteResult} from './result';
 
 async function findEntry(
@@ -98,18 +100,7 @@ export async function createEntry(
   const createdAt = wholeSecond(Math.min(body.createdAt ?? now, now));
   refuseIfBroken(checkNewEntry(body, createdAt, now));
   await reportGeyser(commit, body.geyserId);
-  const entry: Entry = {
-    id: body.id,
-    ...tidyEntry(body),
-    authorId: user.id,
-    authorName: user.fullName,
-    status: 'active',
-    confirmCount: 0,
-    flagCount: 0,
-    rev: 1,
-    createdAt,
-    updatedAt: createdAt,
-  };
+  const entry = firstVersion(body, user, createdAt);
   await insertEntries(commit, [entry]);
   return entryResult(201, entry);
 }
@@ -157,6 +148,7 @@ export async function deleteEntry(
     requireAuthor(alive(found), user);
     await commit.db.deleteFrom('entries').where('id', '=', id).execute();
     await insertTombstones(commit, 'entry', [id]);
+    await forgetAnswersAbout(commit, user.id, id);
   }
   return DONE;
 }

@@ -2,7 +2,7 @@ import type {Write} from '../../models/writes';
 import {digest} from '../accounts/secrets';
 import type {Commit} from '../database/commit';
 import {Refused} from '../refusal';
-import type {WriteResult} from './result';
+import {DONE, type WriteResult} from './result';
 
 const keyReused = (): Refused =>
   new Refused(422, {
@@ -42,4 +42,18 @@ export async function onlyOnce(
     })
     .execute();
   return result;
+}
+
+/** Answers quote the entry, and must not outlast it. A late repeat still gets its first status. */
+export async function forgetAnswersAbout(
+  {db}: Commit,
+  owner: string,
+  entryId: string,
+): Promise<void> {
+  await db
+    .updateTable('receipts')
+    .set({answer: JSON.stringify(DONE.answer)})
+    .where('owner', '=', owner)
+    .where('answer', 'like', `%${entryId}%`)
+    .execute();
 }

@@ -2,6 +2,7 @@ import type {User} from '../../models/account';
 import {wholeSecond} from '../../models/time';
 import type {QueuedWrite, ShownEntry, SyncState} from '../../models/views';
 import {entryIdOf} from '../../models/writes';
+import {firstVersion} from '../../rules/firstVersion';
 import {tidyEntry} from '../../rules/validation';
 import {mirroredWithIds} from '../database/entryQueries';
 import {readWritesBy} from '../database/outbox';
@@ -24,16 +25,8 @@ async function applyWrite(
   if (write.op === 'create' && !(entry && item.error)) {
     const createdAt = write.body.createdAt ?? wholeSecond(item.savedAt);
     return {
-      id: write.body.id,
+      ...firstVersion(write.body, user, createdAt),
       serverId: null,
-      authorId: user.id,
-      authorName: user.fullName,
-      status: 'active',
-      confirmCount: 0,
-      flagCount: 0,
-      rev: 1,
-      createdAt,
-      updatedAt: createdAt,
       // The server's row is there when the upload landed and its answer did not.
       ...entry,
       ...tidyEntry(write.body),
