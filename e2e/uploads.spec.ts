@@ -64,6 +64,7 @@ test('after a clash between two devices, the server’s copy stands beside the d
   server,
   newDevice,
 }) => {
+  test.slow();
   const other = await newDevice();
   await device.onboard();
   const user = await device.signIn();

@@ -1,4 +1,4 @@
-import {act, screen} from '@testing-library/react-native';
+import {act, screen, within} from '@testing-library/react-native';
 
 import {formatSize} from '../../components/dataManager/storageWords';
 import {STARTER_CATALOGUE_CREDIT} from '../../models/starterCatalogue';
@@ -42,6 +42,14 @@ it('lists the months with totals that are the database’s real size', async () 
   );
   const totals = screen.getByTestId('storage-totals');
   expect(totals).toHaveTextContent(/^5 months, 601 entries/);
+  const sizesIn = (element: typeof totals) =>
+    within(element)
+      .getAllByText(/^\d+ KB$/)
+      .map(text => parseInt(text.props.children, 10));
+  const [inMonths, overhead, total] = sizesIn(totals);
+  const monthSizes = screen.getAllByTestId(/^month-/).flatMap(sizesIn);
+  expect(monthSizes.reduce((sum, size) => sum + size)).toBe(inMonths);
+  expect(inMonths + overhead).toBe(total);
   expect(screen.getByTestId('month-2026-04')).toHaveTextContent(
     /201 entries.*Whole.*Grand’s last 20 eruptions/,
   );

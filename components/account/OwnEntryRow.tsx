@@ -30,10 +30,10 @@ export function OwnEntryRow({
 }: OwnEntryRowProps): ReactElement {
   const {t} = useTranslation();
   const {colors} = useTheme();
-  const {downloads, reader} = useServices();
+  const {downloads, reader, sync} = useServices();
   const navigation = useAppNavigation();
   const opening = useAction(async () => {
-    if (!entry.isStored) {
+    if (!entry.isStored && sync.status.getState().online) {
       await downloads.download(spanOfDay(parkDayOf(entry.time)));
     }
     if (!entry.isStored && !(await reader.entry(entry.id))) {

@@ -1,77 +1,16 @@
 import {type ReactElement, type ReactNode, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
 
 import type {Deletion} from '../../services/storage/storage';
 import type {MonthUsage} from '../../services/storage/usage';
-import {space} from '../../stylesheets';
+import {Banner} from '../common/Banner';
 import {Button} from '../common/Button';
 import {Dialog} from '../common/Dialog';
-import {Banner} from '../common/Banner';
-import {formatMonth} from '../common/formatTime';
 import {Text} from '../common/Text';
 import {useAction} from '../common/useAction';
 import {useServices} from '../common/useServices';
-import {KeepReasons} from './KeepReasons';
-import {SizeLine} from './SizeLine';
+import {DeletionPreview, KeptMonths} from './DeletionPreview';
 import {formatSize} from './storageWords';
-
-interface KeptMonthsProps {
-  label: string;
-  months: Deletion['kept'];
-}
-
-function KeptMonths({label, months}: KeptMonthsProps): ReactElement | null {
-  return months.length === 0 ? null : (
-    <View testID="months-kept" style={styles.list}>
-      <Text variant="label">{label}</Text>
-      {months.map(({month, keptFor}) => (
-        <View key={month} accessible>
-          <Text>{formatMonth(month)}</Text>
-          <KeepReasons reasons={keptFor} />
-        </View>
-      ))}
-    </View>
-  );
-}
-
-interface PreviewProps {
-  going: MonthUsage[];
-  staying: MonthUsage[];
-}
-
-function Preview({going, staying}: PreviewProps): ReactElement {
-  const {t} = useTranslation();
-  const size = formatSize(
-    going.reduce((sum, {sizeBytes}) => sum + sizeBytes, 0),
-  );
-  const nothing = staying.length > 0 ? 'noneDeletable' : 'noneOlder';
-  return (
-    <>
-      <Text variant="strong" aria-live="polite">
-        {going.length > 0
-          ? t('dataManager.deletion.frees', {size})
-          : t(`dataManager.deletion.${nothing}`)}
-      </Text>
-      <KeptMonths label={t('dataManager.deletion.stays')} months={staying} />
-      {going.length > 0 && (
-        <>
-          <View testID="months-going" style={styles.list}>
-            <Text variant="label">{t('dataManager.deletion.goes')}</Text>
-            {going.map(({month, sizeBytes}) => (
-              <SizeLine
-                key={month}
-                label={formatMonth(month)}
-                bytes={sizeBytes}
-              />
-            ))}
-          </View>
-          <Text variant="detail">{t('dataManager.deletion.onlyHere')}</Text>
-        </>
-      )}
-    </>
-  );
-}
 
 interface DeletionDialogProps {
   title: string;
@@ -162,9 +101,7 @@ export function DeletionDialog({
       }>
       {deleting.error ? <Banner kind="error" text={deleting.error} /> : null}
       {children}
-      <Preview going={going} staying={staying} />
+      <DeletionPreview going={going} staying={staying} />
     </Dialog>
   );
 }
-
-const styles = StyleSheet.create({list: {gap: space.xs}});

@@ -91,8 +91,7 @@ const useStyles = themedStyles(colors => ({
   panel: {
     gap: space.xs,
     paddingHorizontal: space.edge,
-    paddingTop: space.md,
-    paddingBottom: space.xs,
+    paddingVertical: space.md,
     backgroundColor: colors.panel,
   },
   cut: {backgroundColor: colors.warningPanel},

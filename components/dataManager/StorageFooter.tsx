@@ -9,10 +9,11 @@ import {space, themedStyles} from '../../stylesheets';
 import {Text} from '../common/Text';
 import {useServices} from '../common/useServices';
 import {SizeLine} from './SizeLine';
+import {shownSizeOf} from './storageWords';
 
 /** The totals, which add up to the database's real size, and the credits that the data's licences ask for. */
 export function StorageFooter({
-  usage: {months, totalBytes, overheadBytes},
+  usage: {months, totalBytes},
 }: {
   usage: StorageUsage;
 }): ReactElement {
@@ -20,6 +21,7 @@ export function StorageFooter({
   const styles = useStyles();
   const site = useStore(useServices().sync.status, status => status.site);
   const entryCount = months.reduce((sum, month) => sum + month.entryCount, 0);
+  const monthBytes = shownSizeOf(months);
   const credits = new Set([...site.credits, STARTER_CATALOGUE_CREDIT]);
   return (
     <>
@@ -29,11 +31,11 @@ export function StorageFooter({
             months: t('dataManager.months', {count: months.length}),
             entries: t('dataManager.entries', {count: entryCount}),
           })}
-          bytes={totalBytes - overheadBytes}
+          bytes={monthBytes}
         />
         <SizeLine
           label={t('dataManager.totals.overhead')}
-          bytes={overheadBytes}
+          bytes={totalBytes - monthBytes}
         />
         <SizeLine
           isSum

@@ -9,9 +9,18 @@ const MEGABYTE = 1000 * KILOBYTE;
 export const formatCount = (count: number): string =>
   count.toLocaleString(i18next.language);
 
-/** "320 KB", "1.24 MB" or "11.4 MB". Anything at all is at least 1 KB. */
+/** Anything at all is at least 1 KB. */
+const kilobytesOf = (bytes: number): number =>
+  bytes > 0 ? Math.max(1, Math.round(bytes / KILOBYTE)) : 0;
+
+/** The sum of the sizes as they are shown, so that a column of them adds up. */
+export const shownSizeOf = (months: {sizeBytes: number}[]): number =>
+  KILOBYTE *
+  months.reduce((sum, {sizeBytes}) => sum + kilobytesOf(sizeBytes), 0);
+
+/** "320 KB", "1.24 MB" or "11.4 MB". */
 export function formatSize(bytes: number): string {
-  const kilobytes = bytes > 0 ? Math.max(1, Math.round(bytes / KILOBYTE)) : 0;
+  const kilobytes = kilobytesOf(bytes);
   return kilobytes < MEGABYTE / KILOBYTE
     ? t('dataManager.size.kilobytes', {size: formatCount(kilobytes)})
     : t('dataManager.size.megabytes', {

@@ -1,7 +1,7 @@
 export const account = {
   fields: {
     fullName: 'Full name',
-    fullNameHint: 'Your real name is public: it stands on all that you post.',
+    fullNameHint: 'Your real name is public: it shows on all you post.',
     email: 'Email',
     emailHint: 'Private. It is only for signing in.',
     password: 'Password',
@@ -76,7 +76,7 @@ export const account = {
     word: 'DELETE',
     typeWord: 'Type {{word}} to confirm',
     confirm: 'Delete for good',
-    offline: 'Connection needed: the account is deleted on the server.',
+    offline: 'Connection needed. An account cannot be deleted offline.',
     expired: 'Sign in again before you delete your account.',
     done: 'Your account has been deleted.',
   },
