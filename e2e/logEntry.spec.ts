@@ -21,7 +21,10 @@ test('each mistake is named beside its field, and nothing typed is lost', async 
   await device.signIn();
   await device.button('Log entry').click();
   await device.button(/^Time:/).click();
-  await device.field('Time').last().fill('12:30');
+  await device.field('Time').last().fill('25:00');
+  await expect(device.text(/on the 24-hour clock/)).toBeVisible();
+  await expect(device.button('OK')).toBeDisabled();
+  await device.field('Time').last().fill('1230');
   await device.expectAccessible();
   await device.button('OK').click();
   await device.field('Duration (seconds)').fill('36001');

@@ -84,6 +84,33 @@ const suggested = (reason: string) =>
     .getAllByRole('radio')
     .map(radio => radio.props.accessibilityLabel);
 
+const pickerRows = () =>
+  screen
+    .getAllByTestId('geyser-choice')
+    .map(row => within(row).getAllByText(/./)[0].props.children);
+
+test('the picker lists suggestions, favourites and recent geysers once each, and then all', async () => {
+  await phone.app.favourites.set('grotto', true);
+  await phone.app.favourites.set('old-faithful', true);
+  await phone.log({geyserId: 'old-faithful'});
+  await phone.log({geyserId: 'castle'});
+  await openForm();
+  await tap('Choose a geyser');
+  expect(pickerRows().slice(0, 8)).toEqual([
+    'Riverside',
+    'Fan and Mortar',
+    'Rocket',
+    'Grotto',
+    'Giant',
+    'Old Faithful',
+    'Castle',
+    'Artemisia',
+  ]);
+
+  await typeInto('Search geysers', 'FAITH old');
+  expect(pickerRows()).toEqual(['Old Faithful']);
+});
+
 describe('location', () => {
   test('is asked for only on a tap, and a precise fix gives distances', async () => {
     const prompt = userAnswers('granted', 'granted');
@@ -190,10 +217,6 @@ describe('location', () => {
 
   test('a late fix moves no row and changes no choice, in the form or the picker', async () => {
     getPosition.mockImplementation(() => undefined);
-    const pickerRows = () =>
-      screen
-        .getAllByTestId('geyser-choice')
-        .map(row => within(row).getAllByText(/./)[0].props.children);
     await openForm();
     await tap('Riverside');
     const inForm = suggested('Near your last entry');

@@ -38,6 +38,7 @@ function OpenDialog(props: Props): ReactElement {
       title={props.title}
       confirmLabel={t('logging.ok')}
       disabled={!isAllowed}
+      error={isAllowed ? undefined : t(`logging.notAllowed.${props.mode}`)}
       onConfirm={confirm}
       onDismiss={props.onDismiss}>
       <DateTimeDialogWheel

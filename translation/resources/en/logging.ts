@@ -1,6 +1,10 @@
 export const logging = {
   ok: 'OK',
   clockFormat: 'HH:MM, 24-hour',
+  notAllowed: {
+    date: 'This day cannot be chosen here.',
+    time: 'Enter a time on the 24-hour clock, such as 18:30.',
+  },
   editTitle: 'Edit entry',
   form: {
     geyser: 'Geyser',
