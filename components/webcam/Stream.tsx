@@ -1,5 +1,4 @@
-import {useQuery} from '@tanstack/react-query';
-import {type ReactElement, useState} from 'react';
+import {type ReactElement, useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, StyleSheet, View} from 'react-native';
 
@@ -10,23 +9,22 @@ import {useServices} from '../common/useServices';
 import {CastButton} from './CastButton';
 import {Player} from './Player';
 
+type StreamState = 'loading' | 'playing' | 'unreachable' | 'failed';
+
 /** One attempt to play. It asks for the address afresh, and stops when it is unmounted. */
 export function Stream({onRetry}: {onRetry(): void}): ReactElement {
   const {t} = useTranslation();
-  const {webcam, newId} = useServices();
-  const [attemptId] = useState(newId);
-  const address = useQuery({
-    queryKey: ['webcam', attemptId],
-    queryFn: () => webcam.streamUrl(),
-    gcTime: 0,
-  });
-  const [state, setState] = useState<'loading' | 'playing' | 'failed'>(
-    'loading',
-  );
+  const {webcam} = useServices();
+  const [url, setUrl] = useState<string | null>();
+  const [state, setState] = useState<StreamState>('loading');
 
-  if (address.isError || state === 'failed') {
+  useEffect(() => {
+    webcam.streamUrl().then(setUrl, () => setState('unreachable'));
+  }, [webcam]);
+
+  if (state === 'unreachable' || state === 'failed') {
     // A phone with a bar of signal counts as online, though nothing may get through.
-    const isUnreachable = address.isError;
+    const isUnreachable = state === 'unreachable';
     return (
       <EmptyState
         icon={isUnreachable ? 'wifi-off' : 'video-off-outline'}
@@ -36,7 +34,7 @@ export function Stream({onRetry}: {onRetry(): void}): ReactElement {
       />
     );
   }
-  if (address.data === null) {
+  if (url === null) {
     return (
       <EmptyState
         icon="webcam-off"
@@ -48,9 +46,9 @@ export function Stream({onRetry}: {onRetry(): void}): ReactElement {
   return (
     <>
       <View style={styles.frame}>
-        {address.data && (
+        {url && (
           <Player
-            url={address.data}
+            url={url}
             label={t('webcam.player')}
             onReady={() => setState('playing')}
             onError={() => setState('failed')}
