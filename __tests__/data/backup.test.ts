@@ -176,6 +176,24 @@ describe('a backup file', () => {
     }
   });
 
+  test('from the first release restores whole', async () => {
+    const {world, store} = await open({});
+    // Never regenerate it: every later release must read it as it is.
+    await restore(store, join(__dirname, '../fixtures/site-1.0.0.backup'));
+    expect(await world.server.entries()).toContainEqual(
+      expect.objectContaining({
+        text: 'Tall 🌋',
+        authorName: 'Observer A',
+        rev: 2,
+        confirmCount: 1,
+      }),
+    );
+    const signedIn = await world.server.request('POST', '/auth/signin', {
+      body: {email: 'observer-a@example.com', password: 'steam and spray'},
+    });
+    expect(signedIn.status).toBe(200);
+  });
+
   test('never turns a real site into a demo, or a demo into a real site', async () => {
     const [real, demo] = [await open({}), await open({})];
     await Promise.all(
