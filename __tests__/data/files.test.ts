@@ -12,6 +12,7 @@ const TIME = 1686686700;
 const PLAIN = `geyser,time,duration,text\nDaisy,${TIME},3m43s,"Tall, café"\n`;
 const DAISY = {
   id: null,
+  isSimulated: false,
   geyser: 'Daisy',
   time: TIME * 1000,
   uncertaintyMin: 0,

@@ -4,7 +4,7 @@ import {parse} from 'csv-parse/sync';
 
 import {DAY, HOUR, MINUTE, toIso} from '../../models/time';
 import {readGeysers} from '../../server/database/geysers';
-import {readSite} from '../../server/database/site';
+import {markAsDemo, readSite} from '../../server/database/site';
 import type {StoreOptions} from '../../server/database/store';
 import {importEruptions} from '../../server/importing/eruptions';
 import {eruptionsAsCsv} from '../../server/importing/exportEruptions';
@@ -30,6 +30,30 @@ function importTests(newDatabase: () => Promise<StoreOptions>) {
   afterEach(() => world.close());
   const geyser = async (id: string) =>
     (await readGeysers(world.server.store.db)).find(each => each.id === id);
+
+  test('follows a time zone column, and refuses a zone that it does not know', async () => {
+    const rows = ['US/Mountain', 'UTC', '+02:00', 'Europe/Berlin'].map(
+      zone => `Daisy,2023-06-13 14:05,${zone}`,
+    );
+    const file = fileOf(['geyser,time,Time Zone', ...rows].join('\n'));
+    expect(await importEruptions(world.server.store, file)).toEqual(
+      summary({added: 3, skipped: 1}),
+    );
+    expect(
+      (await world.server.entries()).map(({time}) => toIso(time).slice(11, 16)),
+    ).toEqual(['12:05', '14:05', '20:05']);
+  });
+
+  test("refuses a demo's export", async () => {
+    const demo = await createTestServer({now: world.now});
+    await demo.store.write(markAsDemo);
+    await demo.seedEntries([{}]);
+    const file = fileOf(await exportOf(demo));
+    await demo.close();
+    expect(await importEruptions(world.server.store, file)).toEqual(
+      summary({skipped: 1}),
+    );
+  });
 
   test('keeps reports that look alike, names unknown geysers, and adds nothing twice', async () => {
     const {store} = world.server;

@@ -21,12 +21,7 @@ export function addExportCommand(program: Command): void {
     .action((_kind: string, {bom}: {bom?: boolean}, command: Command) =>
       withExistingStore(command, store =>
         store.read(async db => {
-          const {demo, credits} = await readSite(db);
-          if (demo) {
-            tell(
-              'These eruptions are simulated. Do not import them into a real site.',
-            );
-          }
+          const {credits} = await readSite(db);
           credits.forEach(credit =>
             tell(`Keep this credit with the data: ${credit}`),
           );

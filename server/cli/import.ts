@@ -1,6 +1,6 @@
 import {existsSync} from 'node:fs';
 
-import {Argument, type Command, InvalidArgumentError, Option} from 'commander';
+import {Argument, type Command, InvalidArgumentError} from 'commander';
 
 import {hasControl, isLongerThan} from '../../rules/validation';
 import {databaseFileIn, openStore} from '../database/store';
@@ -9,6 +9,7 @@ import {importGeysers} from '../importing/geysers';
 import {importPredictions} from '../importing/predictions';
 import type {ImportOptions, Summary} from '../importing/runImport';
 import {keepHeapSmall, requireFile} from './bulkFiles';
+import {dateOrderOption, encodingOption} from './options';
 import {createProgressBar} from './progressBar';
 import {print, tell} from './terminal';
 import {storeOptionsOf} from './withStore';
@@ -101,12 +102,7 @@ export function addImportCommand(program: Command): void {
       parseCredit,
     )
     .option('--dry-run', 'check the file and count its rows, but save nothing')
-    .addOption(
-      new Option(
-        '--date-order <order>',
-        'how to read dates such as 06/01/2023',
-      ).choices(['mdy', 'dmy']),
-    )
-    .option('--encoding <name>', 'such as windows-1252 or utf-16le', 'utf-8')
+    .addOption(dateOrderOption())
+    .addOption(encodingOption())
     .action(importFile);
 }

@@ -16,3 +16,14 @@ export const limitOption = (): Option =>
   new Option('--limit <n>', 'how many of the latest to show')
     .argParser(wholeNumber(1, 1_000_000))
     .default(50);
+
+export const dateOrderOption = (): Option =>
+  new Option(
+    '--date-order <order>',
+    'how to read dates such as 06/01/2023',
+  ).choices(['mdy', 'dmy']);
+
+export const encodingOption = (): Option =>
+  new Option('--encoding <name>', 'such as windows-1252 or utf-16le').default(
+    'utf-8',
+  );

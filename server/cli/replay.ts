@@ -1,4 +1,4 @@
-import {type Command, InvalidArgumentError} from 'commander';
+import type {Command} from 'commander';
 
 import type {Estimate} from '../../models/prediction';
 import type {Report} from '../../models/report';
@@ -7,6 +7,8 @@ import {nameKey} from '../../rules/geyserNames';
 import {HISTORY} from '../../rules/predictions/forecast';
 import {forecastAfter} from '../../rules/predictions/replay';
 import {type FileEruption, readEruptions} from '../files/eruptions';
+import type {ReadOptions} from '../files/rows';
+import {dateOrderOption, encodingOption, wholeNumber} from './options';
 import {print, tell} from './terminal';
 
 const MOST_DAYS = HISTORY.within / DAY;
@@ -52,19 +54,12 @@ export function* replayLines(
   }
 }
 
-function parseDays(text: string): number {
-  const days = Number(text);
-  if (!Number.isInteger(days) || days < 1 || days > MOST_DAYS) {
-    throw new InvalidArgumentError(
-      `Give a whole number from 1 to ${MOST_DAYS}.`,
-    );
-  }
-  return days;
-}
-
-async function replay(file: string, {days}: {days: number}): Promise<void> {
+async function replay(
+  file: string,
+  {days, ...reading}: ReadOptions & {days: number},
+): Promise<void> {
   const eruptions: FileEruption[] = [];
-  for await (const row of readEruptions(file)) {
+  for await (const row of readEruptions(file, reading)) {
     if ('problem' in row) {
       tell(`Skipped ${row.place}: ${row.problem}`);
     } else {
@@ -86,6 +81,13 @@ export function addReplayCommand(program: Command): void {
       'print what the app would have predicted after each report of a file',
     )
     .argument('<file>', 'eruptions as JSON, CSV or TSV')
-    .option('--days <n>', 'days of history to learn from', parseDays, MOST_DAYS)
+    .option(
+      '--days <n>',
+      'days of history to learn from',
+      wholeNumber(1, MOST_DAYS),
+      MOST_DAYS,
+    )
+    .addOption(dateOrderOption())
+    .addOption(encodingOption())
     .action(replay);
 }

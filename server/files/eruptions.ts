@@ -39,6 +39,8 @@ export interface FileEruption extends Pick<
   type: EruptionType;
   /** Empty when unknown. */
   observer: string;
+  /** It was exported from a demo. */
+  isSimulated: boolean;
 }
 
 const NEAR_START_MINUTES = 1;
@@ -59,6 +61,8 @@ const HEADINGS = {
     'date',
   ],
   date: ['date', 'day'],
+  zone: ['timezone', 'zone', 'tz'],
+  simulated: ['simulated'],
   kind: ['kind'],
   type: ['type', 'eruptiontype'],
   uncertainty: ['uncertaintymin', 'uncertainty'],
@@ -145,6 +149,7 @@ function toEruption(
     time: parseTime(
       withDate(needed(cells.time, 'time'), cells.date),
       dateOrder,
+      cells.zone,
     ),
     uncertaintyMin: uncertaintyOf(cells),
     type: typeOf(cells),
@@ -156,6 +161,7 @@ function toEruption(
     text:
       [unguardFormula(cells.text ?? ''), remark].filter(Boolean).join('\n') ||
       null,
+    isSimulated: readFlag(cells.simulated, 'simulated'),
     attachments: cells.links ? cells.links.split(/\s+/) : [],
   };
   const [broken] = checkEntryContent({

@@ -22,6 +22,8 @@ const ZONE_HOURS: Record<string, number> = {
   mdt: -6,
   mst: -7,
 };
+const PARK_ZONE_NAMES =
+  /^(america\/(denver|boise)|(us\/)?mountain( time)?|mt|park( time)?)$/;
 const EARLIEST = Date.UTC(1800, 0, 1);
 const LATEST = Date.UTC(2200, 0, 1);
 const MAX_LENGTH = 60;
@@ -92,16 +94,32 @@ function offsetOf(zone: string): number {
     : ZONE_HOURS[zone] * HOUR;
 }
 
+/** The zone that a column of its own gives, or none for the park's. */
+function zoneOfColumn(typed: string, refuse: Refuse): string | undefined {
+  const zone = typed.toLowerCase();
+  if (PARK_ZONE_NAMES.test(zone)) {
+    return undefined;
+  }
+  if (Number.isNaN(offsetOf(zone))) {
+    refuse(
+      `has the zone ${quoted(typed)}, which is not known. Use UTC, MDT, MST or an offset such as +02:00.`,
+    );
+  }
+  return zone;
+}
+
 function fromCalendar(
   text: string,
   order: DateOrder | undefined,
+  zoneCell: string | undefined,
   refuse: Refuse,
 ): Instant {
   const found = text.length <= MAX_LENGTH && DATE_AND_CLOCK.exec(text)?.groups;
   if (!found) {
     refuse(`is not a date with a time of day. ${EXAMPLE}`);
   }
-  const {date, minute, second = 0, half, zone} = found;
+  const {date, minute, second = 0, half} = found;
+  const zone = found.zone ?? (zoneCell && zoneOfColumn(zoneCell, refuse));
   const day = dayOf(date, order, refuse);
   const typedHour = Number(found.hour ?? found.plainHour);
   if (typedHour > (half ? 12 : 23)) {
@@ -134,7 +152,11 @@ function fromEpoch(text: string, refuse: Refuse): Instant {
 }
 
 /** Reads epoch seconds, a time with its zone, or park wall time. Throws a `RowProblem` rather than guess. */
-export function parseTime(typed: string, order?: DateOrder): Instant {
+export function parseTime(
+  typed: string,
+  order?: DateOrder,
+  zoneCell?: string,
+): Instant {
   const refuse: Refuse = why => {
     throw new RowProblem(`The time ${quoted(typed)} ${why}`);
   };
@@ -145,7 +167,7 @@ export function parseTime(typed: string, order?: DateOrder): Instant {
     .replace(/\s+/g, ' ');
   const instant = /^-?\d+(\.\d+)?$/.test(text)
     ? fromEpoch(text, refuse)
-    : fromCalendar(text, order, refuse);
+    : fromCalendar(text, order, zoneCell, refuse);
   if (instant < EARLIEST || instant >= LATEST) {
     refuse(`is not between the years 1800 and 2200. ${EXAMPLE}`);
   }

@@ -3,6 +3,7 @@ import {type Instant, toIso} from '../../models/time';
 import {LIMITS} from '../../rules/validation';
 import {insertEntries} from '../database/entries';
 import {refreshActiveGeysers} from '../database/geysers';
+import {readSite} from '../database/site';
 import type {Db} from '../database/tables';
 import {type FileEruption, readEruptions} from '../files/eruptions';
 import {RowProblem} from '../files/rows';
@@ -83,11 +84,17 @@ async function withoutKnown(db: Db, entries: Entry[]): Promise<Entry[]> {
 
 export const importEruptions: Importer = async (store, path, options = {}) => {
   const catalogue = await readCatalogue(store.db);
+  const {demo} = await readSite(store.db);
   const repeats = openRepeatCounter();
   try {
     const summary = await runImport(store, options, {
       rows: readEruptions(path, options),
       prepare(eruption) {
+        if (eruption.isSimulated && !demo) {
+          throw new RowProblem(
+            'This eruption was simulated by a demo, and cannot go into a real site.',
+          );
+        }
         const geyserId = catalogue.require(eruption.geyser).id;
         const now = store.now();
         if (eruption.time > now + LIMITS.future) {

@@ -3,6 +3,7 @@ import {stringify} from 'csv-stringify/sync';
 import {toIso} from '../../models/time';
 import {tablePages} from '../backup/tablePages';
 import {readGeysers} from '../database/geysers';
+import {readSite} from '../database/site';
 import type {Db} from '../database/tables';
 import {guardFormula} from '../files/cells';
 import {publicEntry} from '../reading/rows';
@@ -28,7 +29,9 @@ export async function* eruptionsAsCsv(db: Db): AsyncGenerator<string> {
   const names = new Map(
     (await readGeysers(db)).map(({id, name}) => [id, name]),
   );
-  yield stringify([COLUMNS]);
+  // The extra column keeps a demo's rows out of real sites.
+  const {demo} = await readSite(db);
+  yield stringify([demo ? [...COLUMNS, 'simulated'] : COLUMNS]);
   for await (const rows of tablePages(db, 'entries', ['time', 'id'])) {
     const entries = rows
       .filter(row => row.kind === 'eruption')
@@ -45,6 +48,7 @@ export async function* eruptionsAsCsv(db: Db): AsyncGenerator<string> {
         guardFormula(entry.authorName),
         guardFormula(entry.text ?? ''),
         entry.attachments.join(' '),
+        ...(demo ? [1] : []),
       ]),
       CSV,
     );
