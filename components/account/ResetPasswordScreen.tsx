@@ -3,11 +3,11 @@ import {useTranslation} from 'react-i18next';
 import type {TextInput} from 'react-native';
 
 import {Button} from '../common/Button';
-import {FormPage} from '../common/FormPage';
 import {Text} from '../common/Text';
 import {useServices} from '../common/useServices';
 import type {StackProps} from '../navigation/routes';
 import {CodeField, EmailField, PasswordField} from './AccountFields';
+import {AccountFormPage} from './AccountFormPage';
 import {CodeHelp} from './CodeHelp';
 import {useAccountForm} from './useAccountForm';
 import {useSignInReturn} from './useSignInReturn';
@@ -25,22 +25,16 @@ function AddressStep({email, onSent}: AddressStepProps): ReactElement {
     onSent(values.email.trim());
   });
   return (
-    <FormPage
-      error={form.action.error}
-      footer={
-        <Button
-          label={t('account.reset.request')}
-          busy={form.action.busy}
-          onPress={form.submit}
-        />
-      }>
+    <AccountFormPage
+      action={form.action}
+      submitLabel={t('account.reset.request')}>
       <Text>{t('account.reset.intro')}</Text>
       <EmailField
         {...form.fields.email}
         enterKeyHint="send"
         onSubmitEditing={form.submit}
       />
-    </FormPage>
+    </AccountFormPage>
   );
 }
 
@@ -59,15 +53,9 @@ function PasswordStep({email, onBack}: PasswordStepProps): ReactElement {
     finish();
   });
   return (
-    <FormPage
-      error={form.action.error}
-      footer={
-        <Button
-          label={t('account.reset.submit')}
-          busy={form.action.busy}
-          onPress={form.submit}
-        />
-      }>
+    <AccountFormPage
+      action={form.action}
+      submitLabel={t('account.reset.submit')}>
       <Text>{t('account.reset.codeIntro', {email})}</Text>
       <CodeField
         {...form.fields.code}
@@ -87,7 +75,7 @@ function PasswordStep({email, onBack}: PasswordStepProps): ReactElement {
         label={t('account.reset.otherEmail')}
         onPress={onBack}
       />
-    </FormPage>
+    </AccountFormPage>
   );
 }
 

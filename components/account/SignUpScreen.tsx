@@ -2,13 +2,12 @@ import {type ReactElement, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {TextInput} from 'react-native';
 
-import {Button} from '../common/Button';
 import {Field} from '../common/Field';
-import {FormPage} from '../common/FormPage';
 import {Text} from '../common/Text';
 import {useServices} from '../common/useServices';
 import type {StackProps} from '../navigation/routes';
 import {EmailField, PasswordField} from './AccountFields';
+import {AccountFormPage} from './AccountFormPage';
 import {useAccountForm} from './useAccountForm';
 
 export function SignUpScreen({navigation}: StackProps<'SignUp'>): ReactElement {
@@ -25,15 +24,9 @@ export function SignUpScreen({navigation}: StackProps<'SignUp'>): ReactElement {
   );
 
   return (
-    <FormPage
-      error={form.action.error}
-      footer={
-        <Button
-          label={t('account.signUp.submit')}
-          busy={form.action.busy}
-          onPress={form.submit}
-        />
-      }>
+    <AccountFormPage
+      action={form.action}
+      submitLabel={t('account.signUp.submit')}>
       <Text>{t('account.signUp.intro')}</Text>
       <Field
         {...form.fields.fullName}
@@ -60,6 +53,6 @@ export function SignUpScreen({navigation}: StackProps<'SignUp'>): ReactElement {
         ref={passwordRef}
         onSubmitEditing={form.submit}
       />
-    </FormPage>
+    </AccountFormPage>
   );
 }

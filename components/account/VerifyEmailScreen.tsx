@@ -1,12 +1,11 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {Button} from '../common/Button';
-import {FormPage} from '../common/FormPage';
 import {Text} from '../common/Text';
 import {useServices} from '../common/useServices';
 import type {StackProps} from '../navigation/routes';
 import {CodeField} from './AccountFields';
+import {AccountFormPage} from './AccountFormPage';
 import {CodeHelp} from './CodeHelp';
 import {useAccountForm} from './useAccountForm';
 import {useSignInReturn} from './useSignInReturn';
@@ -24,18 +23,12 @@ export function VerifyEmailScreen({
   });
 
   return (
-    <FormPage
-      error={form.action.error}
-      footer={
-        <Button
-          label={t('account.code.verify')}
-          busy={form.action.busy}
-          onPress={form.submit}
-        />
-      }>
+    <AccountFormPage
+      action={form.action}
+      submitLabel={t('account.code.verify')}>
       <Text>{t('account.code.verifyIntro', {email})}</Text>
       <CodeField {...form.fields.code} onSubmitEditing={form.submit} />
       <CodeHelp resend={() => account.resendCode(email)} />
-    </FormPage>
+    </AccountFormPage>
   );
 }
