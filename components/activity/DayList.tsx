@@ -1,5 +1,11 @@
 import {useScrollToTop} from '@react-navigation/native';
-import {type ReactElement, useCallback, useMemo, useRef} from 'react';
+import {
+  type ReactElement,
+  useCallback,
+  useDeferredValue,
+  useMemo,
+  useRef,
+} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList, RefreshControl, StyleSheet} from 'react-native';
 
@@ -54,7 +60,7 @@ export function DayList({
   const shownDay = log?.day ?? day;
   const isToday = shownDay === today;
 
-  const rows = useMemo(() => {
+  const allRows = useMemo(() => {
     if (!log || !catalogue) {
       return [];
     }
@@ -62,6 +68,11 @@ export function DayList({
       ? timelineRows(log, order)
       : summaryRows(log, catalogue, order, isToday);
   }, [log, catalogue, view, order, isToday]);
+
+  // The list would replace several screenfuls at once, so other rows begin with the first of them alone.
+  const showing = `${shownDay} ${view} ${order}`;
+  const isSettled = useDeferredValue(showing) === showing;
+  const rows = isSettled ? allRows : allRows.slice(0, FIRST_ROWS);
 
   const list = useRef<FlatList<DayRow>>(null);
   useScrollToTop(list);
@@ -123,7 +134,7 @@ export function DayList({
         )
       }
       ListFooterComponent={
-        log && rows.length > 0 ? (
+        log && isSettled && rows.length > 0 ? (
           <Text variant="detail" centred style={styles.totals}>
             {t('activity.eruptions', {
               count: log.geysers.reduce(

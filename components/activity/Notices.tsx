@@ -1,5 +1,5 @@
 import {t} from 'i18next';
-import {memo} from 'react';
+import {memo, type ReactElement} from 'react';
 import {useStore} from 'zustand';
 import {useShallow} from 'zustand/react/shallow';
 
@@ -20,19 +20,16 @@ function syncTimeWords(syncedAt: Instant, today: ParkDay): string {
     : t('activity.notices.timeOnDay', {clock: time, day: formatDay(day)});
 }
 
-/** Whatever makes the list below less trustworthy than it looks. */
-export const Notices = memo(function Notices({today}: {today: ParkDay}) {
-  const {obstacle, lastSyncAt, clockSkew} = useStore(
+/** Says how old the data is, while it cannot be synced. */
+export function SyncNotice({today}: {today: ParkDay}): ReactElement | null {
+  const {obstacle, lastSyncAt} = useStore(
     useServices().sync.status,
     useShallow(status => ({
       obstacle: status.online ? status.trouble : ('offline' as const),
       lastSyncAt: status.lastSyncAt,
-      clockSkew: status.clockSkew,
     })),
   );
-  return (
-    <>
-      {obstacle && lastSyncAt !== null && (
+  return obstacle && lastSyncAt !== null ? (
         <Banner
           flush
           kind="warning"
@@ -41,7 +38,15 @@ export const Notices = memo(function Notices({today}: {today: ParkDay}) {
             time: syncTimeWords(lastSyncAt, today),
           })}
         />
-      )}
+  ) : null;
+}
+
+/** Whatever makes the list below less trustworthy than it looks. */
+export const Notices = memo(function Notices({today}: {today: ParkDay}) {
+  const clockSkew = useStore(useServices().sync.status, status => status.clockSkew);
+  return (
+    <>
+      <SyncNotice today={today} />
       {clockSkew !== 0 && (
         <Banner
           flush

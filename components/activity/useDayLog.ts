@@ -10,6 +10,7 @@ import {
 import {spanOfDay} from '../../rules/parkTime';
 import {contains, type Coverage} from '../../rules/spans';
 import {useLocalQuery} from '../common/useLocalQuery';
+import {useAppNavigation} from '../navigation/useAppNavigation';
 
 export interface DayLog {
   day: ParkDay;
@@ -19,8 +20,12 @@ export interface DayLog {
   geysers: GeyserDay[];
 }
 
-export const useDayLog = (day: ParkDay): UseQueryResult<DayLog> =>
-  useLocalQuery(
+export function useDayLog(day: ParkDay): UseQueryResult<DayLog> {
+  const navigation = useAppNavigation();
+  // A save leads straight here, so the day is read while the form is still closing.
+  const isUnderForm = (): boolean =>
+    navigation.getParent()?.getState().routes.at(-1)?.name === 'LogEntry';
+  return useLocalQuery(
     ['dayLog', day],
     async ({reader}) => {
       const span = spanOfDay(day);
@@ -38,5 +43,6 @@ export const useDayLog = (day: ParkDay): UseQueryResult<DayLog> =>
         geysers: summariseDay(around, span),
       };
     },
-    {keepPrevious: true},
+    {keepPrevious: true, urgentWhile: isUnderForm},
   );
+}

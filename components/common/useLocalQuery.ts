@@ -41,9 +41,13 @@ export function refreshOnChanges(
       typeof meta?.geyserId !== 'string' ||
       geyserIds.includes(meta.geyserId);
     // A read that is under way may have missed the commit.
-    void client
-      .cancelQueries({predicate})
-      .then(() => client.invalidateQueries({predicate}));
+    void client.cancelQueries({predicate});
+    // The database answers in the order that it is asked.
+    for (const urgent of [true, false]) {
+      void client.invalidateQueries({
+        predicate: query => !!query.meta?.urgent === urgent && predicate(query),
+      });
+    }
   });
 }
 
@@ -52,13 +56,15 @@ interface LocalQueryOptions {
   geyserId?: string;
   /** Shows the last key's result until the new key's is read. */
   keepPrevious?: boolean;
+  /** For a read that a user waits on. It goes before all others, and while this holds even when hidden. */
+  urgentWhile?: () => boolean;
 }
 
 /** Reads from the phone's database, and again after each change. Hidden screens catch up when shown. */
 export function useLocalQuery<Data>(
   key: QueryKey,
   read: (services: Services) => Promise<Data>,
-  {geyserId, keepPrevious}: LocalQueryOptions = {},
+  {geyserId, keepPrevious, urgentWhile}: LocalQueryOptions = {},
 ): UseQueryResult<Data> {
   const services = useServices();
   const client = useQueryClient();
@@ -82,8 +88,8 @@ export function useLocalQuery<Data>(
   return useQuery({
     queryKey: key,
     queryFn: () => read(services),
-    enabled: isFocused,
-    meta: {geyserId},
+    enabled: () => isFocused() || !!urgentWhile?.(),
+    meta: {geyserId, urgent: !!urgentWhile},
     placeholderData: keepPrevious ? keepPreviousData : undefined,
   });
 }

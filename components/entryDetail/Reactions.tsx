@@ -15,6 +15,8 @@ import {useServices} from '../common/useServices';
 import {useAppNavigation} from '../navigation/useAppNavigation';
 import {FailedNotice} from './FailedNotice';
 
+const KINDS = ['flag', 'confirm'] as const;
+
 interface ReactionsProps {
   detail: EntryDetail;
   userId: string;
@@ -110,7 +112,7 @@ export function LockedReactions(): ReactElement {
   return (
     <View style={styles.stack}>
       <View style={styles.line}>
-        {(['flag', 'confirm'] as const).map(kind => (
+        {KINDS.map(kind => (
           <Button
             key={kind}
             kind="locked"
