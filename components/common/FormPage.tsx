@@ -23,29 +23,32 @@ export function FormPage({
   const {top, bottom} = useSafeAreaInsets();
   const {fields, attachScroll, attachContent, scrollProps} = useFieldReveal();
   return (
-    // Android draws edge to edge, so it needs the padding as iOS does.
-    <KeyboardAvoidingView
-      behavior="padding"
-      keyboardVerticalOffset={top + sizes.header - bottom}
-      style={styles.screen}>
-      <ScrollView
-        ref={attachScroll}
-        keyboardShouldPersistTaps="handled"
-        {...scrollProps}>
-        <View ref={attachContent} collapsable={false} style={styles.fields}>
-          <FieldRevealContext value={fields}>{children}</FieldRevealContext>
-        </View>
-      </ScrollView>
-      {(footer || error) && (
-        <View style={styles.footer}>
-          <View style={styles.actions}>
-            {error ? <Banner kind="error" text={error} /> : null}
-            {footer}
+    // The keyboard view measures itself from its parent, which must therefore begin below the header.
+    <View style={styles.screen}>
+      {/* Android draws edge to edge, so it needs the padding as iOS does. */}
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={top + sizes.header - bottom}
+        style={styles.screen}>
+        <ScrollView
+          ref={attachScroll}
+          keyboardShouldPersistTaps="handled"
+          {...scrollProps}>
+          <View ref={attachContent} collapsable={false} style={styles.fields}>
+            <FieldRevealContext value={fields}>{children}</FieldRevealContext>
           </View>
-        </View>
-      )}
-      <View style={{height: bottom}} />
-    </KeyboardAvoidingView>
+        </ScrollView>
+        {(footer || error) && (
+          <View style={styles.footer}>
+            <View style={styles.actions}>
+              {error ? <Banner kind="error" text={error} /> : null}
+              {footer}
+            </View>
+          </View>
+        )}
+        <View style={{height: bottom}} />
+      </KeyboardAvoidingView>
+    </View>
   );
 }
 

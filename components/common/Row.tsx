@@ -84,7 +84,8 @@ export function SwitchRow({
         {detail ? <Text variant="detail">{detail}</Text> : null}
       </Touchable>
       <Switch
-        aria-label={title}
+        // The native switch does not read `aria-label`.
+        accessibilityLabel={title}
         hitSlop={space.edge}
         value={value}
         onValueChange={next => void onChange(next)}
