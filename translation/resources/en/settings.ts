@@ -34,7 +34,7 @@ export const settings = {
     crashes: 'Crash reports',
     crashesDetail: 'Where in the app an error happened.',
     promise:
-      'Both are anonymous and go only to this app’s server. They never hold your name, your position or anything you type.',
+      'These reports are anonymous and go only to this app’s server. They never hold your name, your position or anything you type.',
   },
   help: {
     title: 'Help improve the app',

@@ -10,7 +10,8 @@ export const webcam = {
   failed: 'The stream could not be played',
   failedHint: 'The camera may be down, or the signal too weak.',
   retry: 'Retry',
-  dataUse: 'Video uses a lot of data. It stops when you leave this tab.',
+  dataUse:
+    'Video uses a lot of data, so it stops whenever you leave this tab or switch to another app.',
   cast: 'Cast to a TV',
   castOutcome: {
     use_airplay_button:
