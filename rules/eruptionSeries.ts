@@ -9,6 +9,8 @@ import {contains} from './spans';
 
 /** A duration this many times the upper quartile would flatten the chart. */
 const OUTSIZED_DURATION = 4;
+/** Fewer like intervals than this, outnumbered by the rest, do not show what is ordinary. */
+const FEWEST_ORDINARY = 3;
 
 export interface SeriesPoint {
   time: Instant;
@@ -54,7 +56,14 @@ export function intervalSeries(
   const waits = (historyOf(eruptions, held)?.waits ?? []).filter(({until}) =>
     contains(span, until.time),
   );
-  return {points, figures: figuresOf(waits.map(wait => wait.length))};
+  const all = points.flatMap(({value, isHollow}) =>
+    isHollow || value === null ? [] : value,
+  );
+  const isUnclear = waits.length < Math.min(FEWEST_ORDINARY, all.length / 2);
+  return {
+    points,
+    figures: figuresOf(isUnclear ? all : waits.map(wait => wait.length)),
+  };
 }
 
 export function durationSeries(

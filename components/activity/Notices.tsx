@@ -30,20 +30,23 @@ export function SyncNotice({today}: {today: ParkDay}): ReactElement | null {
     })),
   );
   return obstacle && lastSyncAt !== null ? (
-        <Banner
-          flush
-          kind="warning"
-          icon={obstacle === 'offline' ? 'cloud-off-outline' : undefined}
-          text={t(`activity.notices.${obstacle}`, {
-            time: syncTimeWords(lastSyncAt, today),
-          })}
-        />
+    <Banner
+      flush
+      kind="warning"
+      icon={obstacle === 'offline' ? 'cloud-off-outline' : undefined}
+      text={t(`activity.notices.${obstacle}`, {
+        time: syncTimeWords(lastSyncAt, today),
+      })}
+    />
   ) : null;
 }
 
 /** Whatever makes the list below less trustworthy than it looks. */
 export const Notices = memo(function Notices({today}: {today: ParkDay}) {
-  const clockSkew = useStore(useServices().sync.status, status => status.clockSkew);
+  const clockSkew = useStore(
+    useServices().sync.status,
+    status => status.clockSkew,
+  );
   return (
     <>
       <SyncNotice today={today} />

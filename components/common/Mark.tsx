@@ -30,7 +30,7 @@ export function Mark({
   return (
     <View style={[styles.mark, {backgroundColor: colors[GROUNDS[tone]]}]}>
       <Icon name={icon} tone={tone} size={14} />
-      <Text variant="caption" tone={tone}>
+      <Text variant="caption" tone={tone} style={styles.label}>
         {label}
       </Text>
     </View>
@@ -63,9 +63,11 @@ const useStyles = themedStyles(() => ({
     flexDirection: 'row',
     alignItems: 'center',
     alignSelf: 'flex-start',
+    maxWidth: '100%',
     gap: space.xs,
     paddingHorizontal: 6,
     paddingVertical: 2,
     borderRadius: sizes.radius,
   },
+  label: {flexShrink: 1},
 }));

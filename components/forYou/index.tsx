@@ -1,12 +1,15 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {FlatList, StyleSheet} from 'react-native';
+import {FlatList, RefreshControl, StyleSheet} from 'react-native';
 
 import {space} from '../../stylesheets';
+import {SyncNotice} from '../activity/Notices';
 import {EmptyState, QueryFallback} from '../common/EmptyState';
 import {Screen} from '../common/Page';
 import {Text} from '../common/Text';
 import {useGeyserName} from '../common/useGeysers';
+import {useToday} from '../common/useNow';
+import {useSyncNow} from '../common/useSyncNow';
 import {useFavourites} from '../geysers/StarButton';
 import type {TabProps} from '../navigation/routes';
 import {FavouriteCard} from './FavouriteCard';
@@ -15,11 +18,14 @@ export function ForYouScreen({navigation}: TabProps<'ForYou'>): ReactElement {
   const {t} = useTranslation();
   const favourites = useFavourites();
   const nameOf = useGeyserName();
+  const today = useToday();
+  const sync = useSyncNow();
   return (
     <Screen>
       <Text variant="title" style={styles.title}>
         {t('forYou.title')}
       </Text>
+      <SyncNotice today={today} />
       <FlatList
         data={favourites.data}
         keyExtractor={geyserId => geyserId}
@@ -27,6 +33,9 @@ export function ForYouScreen({navigation}: TabProps<'ForYou'>): ReactElement {
           <FavouriteCard geyserId={item} name={nameOf(item)} />
         )}
         contentContainerStyle={styles.list}
+        refreshControl={
+          <RefreshControl refreshing={sync.busy} onRefresh={sync.run} />
+        }
         ListEmptyComponent={
           favourites.data ? (
             <EmptyState

@@ -18,7 +18,7 @@ import {CHART, type ChartLayout, layOutChart, nearestSpot} from './chartLayout';
 export type Measure = 'intervals' | 'durations';
 
 const WIDTH_UNTIL_MEASURED = 328;
-const RING = 14;
+const HALO = 18;
 
 function Legend({
   layout,
@@ -136,7 +136,7 @@ export function Chart({history, measure}: ChartProps): ReactElement {
           <ChartDrawing layout={layout} width={width} />
           <View style={[styles.hair, styles.upright, {left: x}]} />
           <View style={[styles.hair, styles.level, {top: y}]} />
-          <View style={[styles.ring, {left: x, top: y}]} />
+          <View style={[styles.halo, {left: x, top: y}]} />
         </View>
       </View>
       <View style={styles.line}>
@@ -165,14 +165,15 @@ const useStyles = themedStyles(colors => ({
   hair: {position: 'absolute', backgroundColor: colors.text, opacity: 0.45},
   upright: {width: 1, top: CHART.top, height: CHART.bottom - CHART.top},
   level: {height: 1, left: CHART.left, right: CHART.right},
-  ring: {
+  // Filled, since a ring would look like a hollow point.
+  halo: {
     position: 'absolute',
-    width: RING,
-    height: RING,
-    margin: (1 - RING) / 2,
-    borderRadius: RING / 2,
-    borderWidth: 2,
-    borderColor: colors.text,
+    width: HALO,
+    height: HALO,
+    margin: (1 - HALO) / 2,
+    borderRadius: HALO / 2,
+    backgroundColor: colors.accent,
+    opacity: 0.35,
   },
   line: {flexDirection: 'row', alignItems: 'center', gap: space.xs},
   readout: {flex: 1},

@@ -82,7 +82,7 @@ export function GeyserHistory({geyserId}: {geyserId: string}): ReactElement {
           label: t('geysers.history.days', {count}),
         }))}
         value={days}
-        onChange={setDays}
+        onChange={count => setDays(count)}
         style={styles.ranges}
       />
       {!history && <QueryFallback query={query} />}

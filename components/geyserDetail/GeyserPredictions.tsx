@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import type {Tally} from '../../models/forecast';
+import {MINUTE} from '../../models/time';
 import {parkDayOf, spanOfDay} from '../../rules/parkTime';
 import {currentPark} from '../../rules/predictions/board';
 import {space} from '../../stylesheets';
@@ -15,19 +16,28 @@ import {useNow} from '../common/useNow';
 import {EstimateRow} from '../predictions/EstimateRow';
 import {AdjustedLine, ParkRow} from '../predictions/rows';
 import {useOutlook} from '../predictions/useForecasts';
-import {lengthWords, reasonWords} from '../predictions/words';
+import {lengthWords, reasonWords, seenFrom} from '../predictions/words';
 
 const PARK_ROWS = 2;
+/** "0 of the last 1" would say nothing about a method. */
+const FEWEST_CASES = 3;
+
+const isTelling = (tally?: Tally | null): tally is Tally =>
+  (tally?.cases ?? 0) >= FEWEST_CASES;
 
 function RecordLine({tally}: {tally?: Tally | null}): ReactElement | null {
   const {t} = useTranslation();
-  return tally ? (
+  return isTelling(tally) ? (
     <View style={styles.record}>
       <Icon name="bullseye-arrow" tone="quiet" size={18} />
       <Text variant="detail" style={styles.words}>
         {t('geysers.record.line', {
           ...tally,
-          error: lengthWords(tally.meanError),
+          error: lengthWords(
+            tally.meanError < MINUTE
+              ? tally.meanError
+              : MINUTE * Math.round(tally.meanError / MINUTE),
+          ),
         })}
       </Text>
     </View>
@@ -72,7 +82,9 @@ export function GeyserPredictions({
           from={standard.from}
           {...{computedAt, now}}>
           <RecordLine tally={record?.standard} />
-          {adjusted === 'too_old' && <AdjustedLine {...{adjusted, now}} />}
+          {adjusted === 'too_old' && (
+            <AdjustedLine adjusted={adjusted} writeMoment={seenFrom(now)} />
+          )}
         </EstimateRow>
       ) : (
         <Row>
@@ -97,7 +109,9 @@ export function GeyserPredictions({
       )}
       <Text variant="detail" style={styles.note}>
         {t('predictions.noSchedule')}
-        {record?.adjusted && ` ${t('geysers.record.note')}`}
+        {standard &&
+          (isTelling(record?.standard) || isTelling(record?.adjusted)) &&
+          ` ${t('geysers.record.note')}`}
       </Text>
     </View>
   );

@@ -8,13 +8,12 @@ import {IconButton} from '../common/Button';
 import {EmptyState, Loading} from '../common/EmptyState';
 import {Field} from '../common/Field';
 import {FoldingHeader} from '../common/FoldingHeader';
-import {formatMoment} from '../common/formatTime';
 import {Screen} from '../common/Page';
 import {Text} from '../common/Text';
 import {useGeysers} from '../common/useGeysers';
 import {useNow} from '../common/useNow';
 import {useForecasts} from '../predictions/useForecasts';
-import {joinParts} from '../predictions/words';
+import {joinParts, seenFrom} from '../predictions/words';
 import {GeyserRow} from './GeyserRow';
 
 const MAX_QUERY_LENGTH = 80;
@@ -30,7 +29,7 @@ function useLastEruptionWords(): (geyserId: string) => string {
     )?.lastEruption;
     if (last) {
       return t('predictions.lastReported', {
-        time: formatMoment(last.time, now),
+        time: seenFrom(now)(last.time),
       });
     }
     return forecasts ? t('geysers.noRecentReports') : ' ';

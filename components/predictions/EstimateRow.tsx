@@ -11,7 +11,14 @@ import {space} from '../../stylesheets';
 import {Row} from '../common/Row';
 import {Text} from '../common/Text';
 import {WindowBar} from './WindowBar';
-import {basisWords, otherDayName, phaseWords, windowWords} from './words';
+import {
+  basisWords,
+  onDayOf,
+  otherDayName,
+  phaseWords,
+  seenFrom,
+  windowWords,
+} from './words';
 
 export interface RowFrame {
   title: string;
@@ -44,18 +51,19 @@ export function EstimateRow({
   const {phase, centre} = estimate;
   const live = phase && isLive({phase});
   const dayName = phase && otherDayName(centre, now);
-  // A day in the past is named once, above the list.
-  const today = phase ? now : centre;
+  const writeMoment = phase ? seenFrom(now) : onDayOf(centre);
   return (
     <Row style={styles.row} {...row}>
       <View style={styles.top}>
         <View style={styles.words}>
           <Text variant="rowTitle">{title}</Text>
           <Text variant="detail" tone={live ? 'text' : 'quiet'}>
-            {t('predictions.window', {window: windowWords(estimate, today)})}
+            {t(`predictions.${phase === 'due' ? 'windowOpen' : 'window'}`, {
+              window: windowWords(estimate, writeMoment),
+            })}
           </Text>
           <Text variant="detail">
-            {basisWords(estimate, computedAt, today)}
+            {basisWords(estimate, computedAt, writeMoment)}
           </Text>
         </View>
         <View style={styles.figures}>

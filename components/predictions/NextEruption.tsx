@@ -8,11 +8,11 @@ import {parkClockOf, parkDayOf, spanOfDay} from '../../rules/parkTime';
 import {currentPark} from '../../rules/predictions/board';
 import {isLive, liveAdjusted} from '../../rules/predictions/outlook';
 import {mayBeOutdated} from '../../rules/predictions/park';
-import {formatFromNow, formatMoment} from '../common/formatTime';
+import {formatFromNow} from '../common/formatTime';
 import {Text} from '../common/Text';
 import {useNow} from '../common/useNow';
 import {useOutlook} from './useForecasts';
-import {joinParts, otherDayName, reasonWords} from './words';
+import {joinParts, otherDayName, reasonWords, seenFrom} from './words';
 
 interface FiguresProps {
   outlook: Outlook;
@@ -56,7 +56,7 @@ function Figures({outlook, now}: FiguresProps): ReactElement {
       <Text variant="detail" style={styles.right}>
         {isAhead
           ? formatFromNow(centre, now)
-          : t('predictions.until', {clock: formatMoment(windowEnd, now)})}
+          : t('predictions.until', {clock: seenFrom(now)(windowEnd)})}
       </Text>
       {caveat ? (
         <Text variant="caption" tone="warning" style={styles.right}>

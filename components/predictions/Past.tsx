@@ -12,7 +12,7 @@ import {SourceList, type SourceSection} from './SourceList';
 import type {DayListProps} from './Upcoming';
 import {useRowFrame} from './useRowFrame';
 
-/** What was predicted for a past day, or for today so far, and what happened. */
+/** What was predicted for a past day, or for today so far (latest first), and what happened. */
 export function Past({day, header}: DayListProps): ReactElement {
   const {t} = useTranslation();
   const now = useNow();
@@ -41,6 +41,9 @@ export function Past({day, header}: DayListProps): ReactElement {
   const {coverage, outcomes} = query.data;
   const sections = (['nps', 'app'] as const).map((source): SourceSection => {
     const own = outcomes.filter(outcome => outcome.source === source);
+    if (isToday) {
+      own.reverse();
+    }
     const tally = tallyOf(own);
     return {
       source,

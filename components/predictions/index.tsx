@@ -4,6 +4,7 @@ import {StyleSheet} from 'react-native';
 
 import {addDays, spanOfDay} from '../../rules/parkTime';
 import {space} from '../../stylesheets';
+import {SyncNotice} from '../activity/Notices';
 import {Banner} from '../common/Banner';
 import {DayBar, useDayChoice} from '../common/DayBar';
 import {Screen} from '../common/Page';
@@ -25,6 +26,7 @@ export function PredictionsScreen(): ReactElement {
   return (
     <Screen>
       <DayBar {...choice} lastDay={addDays(today, DAYS_AHEAD)} />
+      <SyncNotice today={today} />
       <List
         key={day}
         day={spanOfDay(day)}
@@ -38,7 +40,7 @@ export function PredictionsScreen(): ReactElement {
                   label: t(`predictions.view.${value}`),
                 }))}
                 value={view}
-                onChange={setView}
+                onChange={chosen => setView(chosen)}
                 style={styles.views}
               />
             )}
@@ -51,5 +53,5 @@ export function PredictionsScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  views: {marginHorizontal: space.edge, marginBottom: space.sm},
+  views: {marginHorizontal: space.edge, marginVertical: space.sm},
 });

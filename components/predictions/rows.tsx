@@ -9,23 +9,32 @@ import type {
   Phased,
 } from '../../models/forecast';
 import type {Prediction} from '../../models/prediction';
-import type {Instant} from '../../models/time';
 import {missOf} from '../../rules/predictions/outcomes';
 import {mayBeOutdated} from '../../rules/predictions/park';
-import {formatMoment} from '../common/formatTime';
 import {Mark} from '../common/Mark';
 import {Row} from '../common/Row';
 import {Text} from '../common/Text';
 import {useLocalQuery} from '../common/useLocalQuery';
 import {EstimateRow, type RowFrame} from './EstimateRow';
-import {joinParts, lengthWords, reasonWords, windowWords} from './words';
+import {
+  joinParts,
+  lengthWords,
+  onDayOf,
+  reasonWords,
+  seenFrom,
+  windowWords,
+  type WriteMoment,
+} from './words';
 
 interface AdjustedLineProps {
   adjusted: AdjustedEstimate | 'too_old';
-  now: Instant;
+  writeMoment: WriteMoment;
 }
 
-export function AdjustedLine({adjusted, now}: AdjustedLineProps): ReactElement {
+export function AdjustedLine({
+  adjusted,
+  writeMoment,
+}: AdjustedLineProps): ReactElement {
   const {t} = useTranslation();
   if (adjusted === 'too_old') {
     return <Text variant="detail">{t('predictions.tooOld')}</Text>;
@@ -33,9 +42,12 @@ export function AdjustedLine({adjusted, now}: AdjustedLineProps): ReactElement {
   return (
     <Text variant="detail">
       <Text variant="label" tone="text">
-        {t('predictions.adjusted', {time: formatMoment(adjusted.centre, now)})}
+        {t('predictions.adjusted', {time: writeMoment(adjusted.centre)})}
       </Text>
-      {joinParts(` (${windowWords(adjusted, now)})`, reasonWords(adjusted))}
+      {joinParts(
+        ` (${windowWords(adjusted, writeMoment)})`,
+        reasonWords(adjusted),
+      )}
     </Text>
   );
 }
@@ -78,7 +90,9 @@ export function AppRow({
         from={standard.from}
         testID={`app-${geyserId}`}
         {...frame}>
-        {adjusted && <AdjustedLine adjusted={adjusted} now={now} />}
+        {adjusted && (
+          <AdjustedLine adjusted={adjusted} writeMoment={seenFrom(now)} />
+        )}
       </EstimateRow>
     );
   }
@@ -89,7 +103,7 @@ export function AppRow({
         {lastEruption && (
           <Text variant="detail">
             {t('predictions.lastReported', {
-              time: formatMoment(lastEruption.time, now),
+              time: seenFrom(now)(lastEruption.time),
             })}
           </Text>
         )}
@@ -114,7 +128,7 @@ function OutcomeMark({outcome}: {outcome: Outcome}): ReactElement {
       icon={miss === 0 ? 'check' : 'close'}
       tone={miss === 0 ? 'success' : 'warning'}
       label={t(`predictions.outcome.${verdict}`, {
-        time: formatMoment(outcome.eruptedAt, outcome.centre),
+        time: onDayOf(outcome.centre)(outcome.eruptedAt),
         length: lengthWords(Math.abs(miss)),
       })}
     />
@@ -130,7 +144,7 @@ function PastAdjustedLine({outcome}: {outcome: Outcome}): ReactElement | null {
     {geyserId},
   );
   return data?.adjusted ? (
-    <AdjustedLine adjusted={data.adjusted} now={centre} />
+    <AdjustedLine adjusted={data.adjusted} writeMoment={onDayOf(centre)} />
   ) : null;
 }
 

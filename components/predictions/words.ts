@@ -3,8 +3,9 @@ import {t} from 'i18next';
 import type {AdjustedEstimate, Phased} from '../../models/forecast';
 import type {Estimate} from '../../models/prediction';
 import {DAY, type Instant, MINUTE, SECOND} from '../../models/time';
-import {parkClockOf, parkDayOf} from '../../rules/parkTime';
+import {addDays, parkClockOf, parkDayOf} from '../../rules/parkTime';
 import {
+  formatDay,
   formatDuration,
   formatFromNow,
   formatLength,
@@ -16,15 +17,38 @@ import {
 export const joinParts = (...parts: (string | false | null)[]): string =>
   parts.filter(Boolean).join(' · ');
 
+export type WriteMoment = (time: Instant) => string;
+
+/** Writes times within a sentence: "14:05", "yesterday 14:05" or "Jun 14 14:05". */
+export const seenFrom =
+  (now: Instant): WriteMoment =>
+  time => {
+    const [day, today] = [parkDayOf(time), parkDayOf(now)];
+    const clock = parkClockOf(time);
+    if (day === addDays(today, -1)) {
+      return t('predictions.yesterday', {clock});
+    }
+    return day === addDays(today, 1)
+      ? t('predictions.tomorrow', {clock})
+      : formatMoment(time, now);
+  };
+
+/** For a past day's list, where "yesterday" could mean two days. Times off the day of `anchor` get their date. */
+export const onDayOf =
+  (anchor: Instant): WriteMoment =>
+  time => {
+    const [day, clock] = [parkDayOf(time), parkClockOf(time)];
+    return day === parkDayOf(anchor)
+      ? clock
+      : t('common.time.onDay', {day: formatDay(day, 'short'), clock});
+  };
+
 /** "14:20–14:40". Clocks alone would be ambiguous in a window of half a day or more, so that names its days. */
 export function windowWords(
   {windowStart, windowEnd}: Estimate,
-  now: Instant,
+  writeMoment: WriteMoment,
 ): string {
-  const write = (time: Instant): string =>
-    windowEnd - windowStart < DAY / 2
-      ? parkClockOf(time)
-      : formatMoment(time, now);
+  const write = windowEnd - windowStart < DAY / 2 ? parkClockOf : writeMoment;
   return t('predictions.range', {
     from: write(windowStart),
     to: write(windowEnd),
@@ -55,10 +79,10 @@ export const reasonWords = ({reason, missed}: AdjustedEstimate): string =>
 export const basisWords = (
   {basisCount}: Estimate,
   computedAt: Instant,
-  now: Instant,
+  writeMoment: WriteMoment,
 ): string =>
   joinParts(
-    t('predictions.computed', {time: formatMoment(computedAt, now)}),
+    t('predictions.computed', {time: writeMoment(computedAt)}),
     basisCount > 0 && t('predictions.basis', {count: basisCount}),
   );
 

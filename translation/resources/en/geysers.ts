@@ -37,7 +37,7 @@ export const geysers = {
     intervals: {
       title: 'Interval per eruption',
       empty: 'No intervals in this range. It takes two eruptions in a row.',
-      offScale: 'Off the scale, often a missed eruption',
+      offScale: 'Off the scale and not counted: often a missed eruption',
       summary_one: 'Chart of {{count}} interval',
       summary_other: 'Chart of {{count}} intervals',
       previous: 'Previous interval',
@@ -46,7 +46,7 @@ export const geysers = {
     durations: {
       title: 'Duration per eruption',
       empty: 'No eruption was timed in this range.',
-      offScale: 'Off the scale',
+      offScale: 'Off the scale and not counted',
       summary_one: 'Chart of {{count}} duration',
       summary_other: 'Chart of {{count}} durations',
       previous: 'Previous duration',

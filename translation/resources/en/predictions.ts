@@ -16,6 +16,9 @@ export const predictions = {
   phase: {due: 'Due now', passed: 'window passed', erupted: 'erupted since'},
   until: 'until {{clock}}',
   window: 'Window {{window}}',
+  windowOpen: 'Window open {{window}}',
+  yesterday: 'yesterday {{clock}}',
+  tomorrow: 'tomorrow {{clock}}',
   range: '{{from}}–{{to}}',
   computed: 'Computed {{time}}',
   basis_one: '{{count}} interval',
@@ -51,7 +54,7 @@ export const predictions = {
     early: 'Erupted {{time}}, {{length}} before the window',
     late: 'Erupted {{time}}, {{length}} after the window',
     none: 'No eruption reported',
-    tally: '{{inWindow}} of {{cases}} in the window',
+    tally: '{{inWindow}} of {{cases}} reported were in the window',
   },
   empty: {
     title: 'No predictions yet',
