@@ -54,4 +54,4 @@ export type TabProps<Name extends keyof TabRoutes> = CompositeScreenProps<
   StackProps<'Home'>
 >;
 
-export type AppNavigation = StackProps<keyof StackRoutes>['navigation'];
+export type ScreenNavigation = StackProps<keyof StackRoutes>['navigation'];

@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 
-import type {AppNavigation} from './routes';
+import type {ScreenNavigation} from './routes';
 
-export const useAppNavigation = (): AppNavigation =>
-  useNavigation<AppNavigation>();
+export const useAppNavigation = (): ScreenNavigation =>
+  useNavigation<ScreenNavigation>();
