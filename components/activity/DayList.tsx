@@ -1,10 +1,12 @@
 import {useScrollToTop} from '@react-navigation/native';
 import {
   type ReactElement,
+  startTransition,
   useCallback,
-  useDeferredValue,
+  useEffect,
   useMemo,
   useRef,
+  useState,
 } from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList, RefreshControl, StyleSheet} from 'react-native';
@@ -71,7 +73,15 @@ export function DayList({
 
   // The list would replace several screenfuls at once, so other rows begin with the first of them alone.
   const showing = `${shownDay} ${view} ${order}`;
-  const isSettled = useDeferredValue(showing) === showing;
+  const [settledOn, setSettledOn] = useState(showing);
+  const {isFetching} = query;
+  useEffect(() => {
+    // Rows below the fold would hold up the read that brings a saved entry.
+    if (!isFetching) {
+      startTransition(() => setSettledOn(showing));
+    }
+  }, [isFetching, showing]);
+  const isSettled = settledOn === showing;
   const rows = isSettled ? allRows : allRows.slice(0, FIRST_ROWS);
 
   const list = useRef<FlatList<DayRow>>(null);

@@ -1,4 +1,4 @@
-import {type RefObject, useEffect, useRef} from 'react';
+import {type RefObject, useEffect, useMemo, useRef} from 'react';
 import type {FlatList, FlatListProps} from 'react-native';
 
 import {type DayRow, keyOfRow} from './rows';
@@ -9,47 +9,64 @@ export interface Saved {
 }
 
 const ROWS_IN_VIEW = 2;
-const RETRY_MS = 60;
+const AIM_EVERY_MS = 60;
+/** The row has come to rest once it has been laid out for this many aims in a row. */
+const STEADY_AIMS = 8;
+
+type Scrolling = Pick<
+  FlatListProps<DayRow>,
+  'onScrollToIndexFailed' | 'onScrollBeginDrag'
+>;
 
 /** Brings the entry that was just saved into view, once, as soon as it is among the rows. */
 export function useScrollToSaved(
   list: RefObject<FlatList<DayRow> | null>,
   rows: DayRow[],
   saved: Saved | null,
-): Pick<FlatListProps<DayRow>, 'onScrollToIndexFailed'> {
+): Scrolling {
   const shown = useRef<Saved | null>(null);
-  const retry = useRef<ReturnType<typeof setTimeout>>(undefined);
+  const steadyAims = useRef(0);
   const index = saved
     ? rows.findIndex(row => keyOfRow(row) === saved.entryId)
     : -1;
 
   useEffect(() => {
-    if (index >= 0 && shown.current !== saved) {
-      shown.current = saved;
-      scrollToRow(list.current, index);
+    if (index < 0 || shown.current === saved) {
+      return undefined;
     }
-    return () => clearTimeout(retry.current);
+    shown.current = saved;
+    if (index < ROWS_IN_VIEW) {
+      list.current?.scrollToOffset({offset: 0, animated: false});
+      return undefined;
+    }
+    // Rows differ in height, so one far down moves until those before it have been laid out.
+    steadyAims.current = 0;
+    const timer = setInterval(() => {
+      if (steadyAims.current++ < STEADY_AIMS) {
+        list.current?.scrollToIndex({
+          index,
+          viewPosition: 0.5,
+          animated: false,
+        });
+      } else {
+        clearInterval(timer);
+      }
+    }, AIM_EVERY_MS);
+    return () => clearInterval(timer);
   }, [list, index, saved]);
 
-  return {
-    // Rows differ in height, so one far down is reached by laying out those before it.
-    onScrollToIndexFailed({index: wanted, averageItemLength}) {
-      list.current?.scrollToOffset({
-        offset: wanted * averageItemLength,
-        animated: false,
-      });
-      retry.current = setTimeout(
-        () => scrollToRow(list.current, wanted),
-        RETRY_MS,
-      );
-    },
-  };
-}
-
-function scrollToRow(list: FlatList<DayRow> | null, index: number): void {
-  if (index < ROWS_IN_VIEW) {
-    list?.scrollToOffset({offset: 0, animated: false});
-  } else {
-    list?.scrollToIndex({index, viewPosition: 0.5, animated: false});
-  }
+  return useMemo(
+    () => ({
+      onScrollBeginDrag: () => (steadyAims.current = STEADY_AIMS),
+      onScrollToIndexFailed({highestMeasuredFrameIndex, averageItemLength}) {
+        steadyAims.current = 0;
+        // Jumping further would skip rows, whose heights would then be guessed.
+        list.current?.scrollToOffset({
+          offset: highestMeasuredFrameIndex * averageItemLength,
+          animated: false,
+        });
+      },
+    }),
+    [list],
+  );
 }
