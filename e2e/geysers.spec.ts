@@ -3,6 +3,8 @@ import {expect, START_TIME, test} from './support';
 import {radio} from './support/logging';
 import {everyNinetyMinutes, part} from './support/predictions';
 
+test.use({deviceOptions: {timezoneId: 'America/New_York'}});
+
 test('a geyser found in the list and starred stays in For You, offline too', async ({
   device,
   server,
@@ -38,6 +40,7 @@ test('a geyser found in the list and starred stays in For You, offline too', asy
   await expect(card).toContainText(
     /Last eruption11:30.*Standard13:00.*Latest noteSplashing11:00/,
   );
+  await expect(device.text('Times are park time')).toBeVisible();
   await device.expectAccessible();
 
   await card.click();

@@ -52,13 +52,19 @@ it('never gives a favourite a time that has passed', async () => {
   await holdEruptions([5, 3.5, 2, 0.5]);
   await world.server.seedPredictions([{centre: NOON - 20 * MINUTE}]);
   await phone.sync();
-  await renderApp(phone.app, {name: 'Geysers'});
+  await phone.app.favourites.set('old-faithful', true);
+  await renderApp(phone.app, {name: 'ForYou'});
+  await expectText('next-old-faithful', /^Standard13:00in 1 h$/);
+});
+
+it('stars a geyser found by search', async () => {
+  const {app} = current.phone;
+  await renderApp(app, {name: 'Geysers'});
   fireEvent.changeText(
     screen.getByLabelText('Search by name or area'),
-    'old f',
+    'OLD F',
   );
   const star = await screen.findByRole('button', {name: 'Star Old Faithful'});
   await act(async () => fireEvent.press(star));
-  fireEvent.press(screen.getByText('For You'));
-  await expectText('next-old-faithful', /^Standard13:00in 1 h$/);
+  expect(await app.favourites.list()).toEqual(['old-faithful']);
 });

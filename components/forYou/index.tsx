@@ -1,7 +1,8 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {FlatList, RefreshControl, StyleSheet} from 'react-native';
+import {FlatList, RefreshControl, StyleSheet, View} from 'react-native';
 
+import {isPhoneOnParkTime, startOfDay} from '../../rules/parkTime';
 import {space} from '../../stylesheets';
 import {SyncNotice} from '../activity/Notices';
 import {EmptyState, QueryFallback} from '../common/EmptyState';
@@ -22,9 +23,12 @@ export function ForYouScreen({navigation}: TabProps<'ForYou'>): ReactElement {
   const sync = useSyncNow();
   return (
     <Screen>
-      <Text variant="title" style={styles.title}>
-        {t('forYou.title')}
-      </Text>
+      <View style={styles.title}>
+        <Text variant="title">{t('forYou.title')}</Text>
+        {!isPhoneOnParkTime(startOfDay(today)) && (
+          <Text variant="detail">{t('forYou.inParkTime')}</Text>
+        )}
+      </View>
       <SyncNotice today={today} />
       <FlatList
         data={favourites.data}

@@ -18,7 +18,7 @@ import {CHART, type ChartLayout, layOutChart, nearestSpot} from './chartLayout';
 export type Measure = 'intervals' | 'durations';
 
 const WIDTH_UNTIL_MEASURED = 328;
-const HALO = 18;
+const HALO = 16;
 
 function Legend({
   layout,

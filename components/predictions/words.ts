@@ -49,9 +49,10 @@ export function windowWords(
   writeMoment: WriteMoment,
 ): string {
   const write = windowEnd - windowStart < DAY / 2 ? parkClockOf : writeMoment;
+  const isOneDay = parkDayOf(windowStart) === parkDayOf(windowEnd);
   return t('predictions.range', {
     from: write(windowStart),
-    to: write(windowEnd),
+    to: (isOneDay ? parkClockOf : write)(windowEnd),
   });
 }
 

@@ -70,6 +70,7 @@ export const geysers = {
 
 export const forYou = {
   title: 'For You',
+  inParkTime: 'Times are park time',
   empty: 'Star geysers to see them here',
   emptyHint: 'Stars stay on this phone, and need no account.',
   browse: 'Browse geysers',
