@@ -84,7 +84,9 @@ export const SummaryRow = memo(function SummaryRow({
         <Text>
           {last
             ? t('activity.last', {moment: momentSeenFrom(day, last.time)})
-            : t('activity.noEruption')}
+            : recent
+              ? t('activity.noEruption')
+              : ' '}
         </Text>
         <Text variant="detail">{counts.filter(Boolean).join(' · ')}</Text>
         {pendingCount > 0 && <SyncMark state="pending" />}
