@@ -17,7 +17,11 @@ resolver.assetExts = [
 config.cacheStores = ({FileStore}) => [
   new FileStore({root: path.join(__dirname, 'node_modules/.cache/metro')}),
 ];
-// The server's address is written into compiled files, so it is part of their key.
-config.cacheVersion = process.env.EXPO_PUBLIC_SERVER_URL ?? '';
+// Build settings are written into compiled files, so they are part of their key.
+config.cacheVersion = JSON.stringify(
+  Object.entries(process.env)
+    .filter(([name]) => name.startsWith('EXPO_PUBLIC_'))
+    .sort(),
+);
 
 module.exports = config;
