@@ -69,6 +69,31 @@ test('the picker goes from alphabetical, by the last entry, to a position that i
   );
 });
 
+test('the picker closes only when asked, forgets its search, and works by keyboard', async ({
+  device,
+  page,
+}) => {
+  const picker = page.getByRole('dialog', {name: 'Choose a geyser'});
+  const search = device.field('Search geysers');
+  await device.onboard();
+  await device.signIn();
+  await device.button('Log entry').click();
+  await device.button('Choose a geyser').click();
+  await search.pressSequentially('old faithful\n');
+  await expect(pickerRows(device)).toHaveCount(1);
+  await picker.getByRole('heading', {name: 'All geysers'}).click();
+  await page.mouse.click(100, page.viewportSize()!.height - 5);
+  await expect(search).toHaveValue('old faithful');
+  await page.keyboard.press('Escape');
+  await expect(picker).toBeHidden();
+
+  await device.button('Choose a geyser').press('Enter');
+  await expect(search).toHaveValue('');
+  await picker.getByRole('button', {name: /^Aurum, /}).press('Enter');
+  await expect(picker).toBeHidden();
+  await expect(device.button('Geyser: Aurum')).toBeFocused();
+});
+
 test('an approximate fix gives no distances, and one far away gives no suggestions', async ({
   newDevice,
 }) => {

@@ -5,7 +5,13 @@ import {
   waitFor,
   within,
 } from '@testing-library/react-native';
-import {AppState, Linking, PermissionsAndroid, Platform} from 'react-native';
+import {
+  AppState,
+  Linking,
+  PermissionsAndroid,
+  Platform,
+  VirtualizedList,
+} from 'react-native';
 import DatePicker from 'react-native-date-picker';
 import Geolocation from 'react-native-geolocation-service';
 
@@ -21,6 +27,11 @@ import {createWorld, NOON, type Phone, type World} from '../support/world';
 const onAndroid = Platform.OS === 'android';
 const getPosition = jest.mocked(Geolocation.getCurrentPosition);
 const DENIED = {code: 1, message: 'Location permission denied'};
+
+// Lists have no layout here, so their timer for drawing more rows can only fire outside act().
+jest
+  .spyOn(VirtualizedList.prototype as never, '_scheduleCellsToRenderUpdate')
+  .mockReturnValue(undefined as never);
 
 let world: World;
 let user: User;
@@ -109,6 +120,28 @@ test('the picker lists suggestions, favourites and recent geysers once each, and
 
   await typeInto('Search geysers', 'FAITH old');
   expect(pickerRows()).toEqual(['Old Faithful']);
+});
+
+test('a screen reader reaches each row and heading of the picker by itself', async () => {
+  await openForm({geyserId: 'rocket'});
+  await press(screen.getByRole('button', {name: 'Geyser: Rocket'}));
+  const heading = screen.getByRole('heading', {name: 'All geysers'});
+  const chosen = screen.getByRole('button', {
+    name: /^Rocket, /,
+    selected: true,
+  });
+  // VoiceOver reads an accessible view as one element, with all that is in it.
+  for (const element of [heading, chosen]) {
+    for (let above = element.parent; above; above = above.parent) {
+      expect(
+        typeof above.type === 'string' && above.props.accessible,
+      ).toBeFalsy();
+    }
+  }
+
+  await press(screen.getByRole('button', {name: /^Giant, .+, \d+ m$/}));
+  expect(screen.queryByLabelText('Search geysers')).toBeNull();
+  expect(screen.getByLabelText('Geyser: Giant')).toBeOnTheScreen();
 });
 
 describe('location', () => {

@@ -22,7 +22,7 @@ import {StopwatchBar} from '../stopwatch/StopwatchBar';
 import {DiscardDialog} from './DiscardDialog';
 import {FormFields} from './FormFields';
 import {NotStoredBanner} from './NotStoredBanner';
-import type {Choices} from './pickerSections';
+import type {Choices} from './pickerItems';
 import {SaveButtons} from './SaveButtons';
 
 const FIELDS = [

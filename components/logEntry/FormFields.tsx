@@ -12,7 +12,7 @@ import {useServices} from '../common/useServices';
 import {DurationField} from './DurationField';
 import {GeyserField} from './GeyserField';
 import {LinkFields} from './LinkFields';
-import type {Choices} from './pickerSections';
+import type {Choices} from './pickerItems';
 import {WhenField} from './WhenField';
 
 interface FormFieldsProps {

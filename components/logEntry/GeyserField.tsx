@@ -3,8 +3,7 @@ import {useTranslation} from 'react-i18next';
 
 import {Labelled} from '../common/Field';
 import {GeyserPicker} from './GeyserPicker';
-import {PickerButton} from './PickerButton';
-import type {Choices} from './pickerSections';
+import type {Choices} from './pickerItems';
 import {SuggestionGrid} from './SuggestionGrid';
 import {useSuggestions} from './useSuggestions';
 
@@ -23,24 +22,17 @@ export function GeyserField({
 }: GeyserFieldProps): ReactElement {
   const {t} = useTranslation();
   const suggestions = useSuggestions(choices.geysers);
-  const [isPicking, setPicking] = useState(false);
   const [openedUnnamed] = useState(!value);
-  const name = choices.geysers.find(({id}) => id === value)?.name ?? value;
-  const prompt = t('logging.form.chooseGeyser');
 
   return (
     <>
       <Labelled label={t('logging.form.geyser')} error={error}>
-        <PickerButton
-          icon="chevron-down"
-          text={name || prompt}
-          aria-label={name ? t('logging.form.geyserChosen', {name}) : prompt}
-          isEmpty={!name}
+        <GeyserPicker
+          choices={choices}
+          suggestions={suggestions}
+          chosenId={value}
           isWrong={!!error}
-          onPress={() => {
-            suggestions.catchUp();
-            setPicking(true);
-          }}
+          onChoose={onChange}
         />
       </Labelled>
       {openedUnnamed && (
@@ -48,18 +40,6 @@ export function GeyserField({
           suggestions={suggestions}
           chosenId={value}
           onChoose={onChange}
-        />
-      )}
-      {isPicking && (
-        <GeyserPicker
-          choices={choices}
-          suggestions={suggestions}
-          chosenId={value}
-          onDismiss={() => setPicking(false)}
-          onChoose={geyserId => {
-            onChange(geyserId);
-            setPicking(false);
-          }}
         />
       )}
     </>

@@ -1,156 +1,152 @@
-import {type ReactElement, useMemo, useState} from 'react';
+import {type ReactElement, useMemo, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {KeyboardAvoidingView, Modal, SectionList, View} from 'react-native';
+import {Platform, StyleSheet, View} from 'react-native';
+import {Dropdown, type IDropdownRef} from 'react-native-element-dropdown';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
-import {column, sizes, space, themedStyles} from '../../stylesheets';
-import {IconButton} from '../common/Button';
-import {CountPill} from '../common/CountPill';
+import {
+  column,
+  sizes,
+  space,
+  themedStyles,
+  typeScale,
+  useTheme,
+} from '../../stylesheets';
 import {EmptyState} from '../common/EmptyState';
-import {Field} from '../common/Field';
 import {Icon} from '../common/Icon';
-import {Row, SectionHeader} from '../common/Row';
-import {Text} from '../common/Text';
-import {FieldRevealContext} from '../common/useFieldReveal';
-import {LocationNote} from './LocationNote';
+import {usePickerFrame} from './PickerButton';
+import {PickerHeader, PickerLine, PickerNote} from './PickerParts';
 import {
   type Choices,
-  type PickerRow,
-  type PickerSection,
-  pickerSections,
-} from './pickerSections';
+  isHeading,
+  type PickerItem,
+  pickerItems,
+} from './pickerItems';
 import type {SteadySuggestions} from './useSuggestions';
 
 interface GeyserPickerProps {
   choices: Choices;
   suggestions: SteadySuggestions;
   chosenId: string;
+  isWrong: boolean;
   onChoose(geyserId: string): void;
-  onDismiss(): void;
 }
 
-/** Every geyser, searchable, under the suggested, favourite and recent ones. */
+/** Headings stick on iOS alone, as in its own lists. The note above the items has index 0. */
+const stickyIndices = (items: PickerItem[]): number[] | undefined =>
+  Platform.OS === 'ios'
+    ? items.flatMap((item, index) => (isHeading(item) ? [index + 1] : []))
+    : undefined;
+
+/** A field that opens every geyser, searchable, under the suggested, favourite and recent ones. */
 export function GeyserPicker({
   choices,
   suggestions,
   chosenId,
+  isWrong,
   onChoose,
-  onDismiss,
 }: GeyserPickerProps): ReactElement {
   const {t} = useTranslation();
+  const {colors} = useTheme();
   const styles = useStyles();
-  const {top, bottom} = useSafeAreaInsets();
+  const frame = usePickerFrame(isWrong);
+  const {bottom} = useSafeAreaInsets();
+  const dropdown = useRef<IDropdownRef>(null!);
   const [query, setQuery] = useState('');
   // A sync that ends while the list is open must not move its rows either.
-  const [opened] = useState(choices);
-  const [hasNote] = useState(suggestions.news !== null);
-  const sections = useMemo(
-    () => pickerSections(opened, suggestions.shown, query),
-    [opened, suggestions.shown, query],
+  const [listed, setListed] = useState(choices);
+  const items = useMemo(
+    () => pickerItems(listed, suggestions.shown, query),
+    [listed, suggestions.shown, query],
   );
-  const title = t('logging.form.chooseGeyser');
-
-  const renderRow = ({
-    item: {geyser, distance},
-  }: {
-    item: PickerRow;
-  }): ReactElement => (
-    <Row
-      testID="geyser-choice"
-      accessibilityState={{selected: geyser.id === chosenId}}
-      onPress={() => onChoose(geyser.id)}
-      style={styles.row}>
-      <View style={styles.fill}>
-        <Text variant="rowTitle">{geyser.name}</Text>
-        <Text variant="detail">{geyser.area}</Text>
-      </View>
-      {distance ? (
-        <Text variant="strong" tone="quiet">
-          {distance}
-        </Text>
-      ) : null}
-      {geyser.id === chosenId && <Icon name="check" tone="accent" />}
-    </Row>
-  );
+  const name =
+    choices.geysers.find(({id}) => id === chosenId)?.name ?? chosenId;
+  const prompt = t('logging.form.chooseGeyser');
+  const textStyle = name ? styles.name : styles.prompt;
+  const close = (): void => dropdown.current.close();
 
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onDismiss}>
-      <KeyboardAvoidingView
-        behavior="padding"
-        onAccessibilityEscape={onDismiss}
-        style={styles.screen}>
-        <View style={[styles.bar, {paddingTop: top}]}>
-          <IconButton
-            icon="close"
-            tone="onBar"
-            label={t('common.close')}
-            onPress={onDismiss}
-            style={styles.close}
+    <Dropdown
+      ref={dropdown}
+      data={items}
+      valueField="id"
+      labelField="name"
+      itemAccessibilityLabelField="spoken"
+      value={chosenId}
+      onChange={({id}: PickerItem) => onChoose(id)}
+      onFocus={() => {
+        suggestions.catchUp();
+        setListed(choices);
+      }}
+      onBlur={() => setQuery('')}
+      accessibilityLabel={
+        name ? t('logging.form.geyserChosen', {name}) : prompt
+      }
+      // Also shown for a choice that the items lack, such as during a search.
+      placeholder={name || prompt}
+      placeholderStyle={[styles.text, textStyle]}
+      selectedTextStyle={[styles.text, textStyle]}
+      style={frame}
+      activeColor={colors.pressed}
+      renderRightIcon={() => (
+        <View style={styles.chevron}>
+          <Icon name="chevron-down" tone="accent" />
+        </View>
+      )}
+      // The other modes lay out phones and tablets differently. This one lets the list fill any screen.
+      mode="auto"
+      dropdownPosition="bottom"
+      containerStyle={styles.screen}
+      modalProps={{
+        'aria-label': prompt,
+        navigationBarTranslucent: true,
+        onRequestClose: close,
+      }}
+      search
+      renderInputSearch={() => (
+        <PickerHeader query={query} onSearch={setQuery} onClose={close} />
+      )}
+      autoScroll={false}
+      isHeading={isHeading}
+      renderItem={(item: PickerItem, isChosen) => (
+        <PickerLine item={item} isChosen={!!isChosen} />
+      )}
+      flatListProps={{
+        accessibilityLabel: undefined,
+        initialNumToRender: 24,
+        keyboardDismissMode: 'on-drag',
+        stickyHeaderIndices: stickyIndices(items),
+        contentContainerStyle: [column, {paddingBottom: bottom}],
+        ListHeaderComponent: (
+          <PickerNote suggestions={suggestions} isHidden={!!query.trim()} />
+        ),
+        ListEmptyComponent: (
+          <EmptyState
+            icon="magnify"
+            title={t('logging.picker.noMatch')}
+            text={t('logging.picker.noMatchHint')}
           />
-          <Text variant="heading" tone="onBar" centred style={styles.title}>
-            {title}
-          </Text>
-        </View>
-        <View style={styles.search}>
-          <FieldRevealContext value={null}>
-            <Field
-              label={t('logging.picker.search')}
-              placeholder={t('logging.picker.searchExample')}
-              value={query}
-              onChangeText={setQuery}
-              autoCorrect={false}
-              autoCapitalize="none"
-              returnKeyType="search"
-            />
-          </FieldRevealContext>
-        </View>
-        <SectionList<PickerRow, PickerSection>
-          sections={sections}
-          keyExtractor={({geyser}) => geyser.id}
-          extraData={chosenId}
-          initialNumToRender={24}
-          keyboardShouldPersistTaps="handled"
-          keyboardDismissMode="on-drag"
-          contentContainerStyle={[column, {paddingBottom: bottom}]}
-          ListHeaderComponent={
-            query.trim() || !hasNote ? null : (
-              <LocationNote suggestions={suggestions} style={styles.note} />
-            )
-          }
-          ListEmptyComponent={
-            <EmptyState
-              icon="magnify"
-              title={t('logging.picker.noMatch')}
-              text={t('logging.picker.noMatchHint')}
-            />
-          }
-          renderSectionHeader={({section}) => (
-            <SectionHeader title={t(`logging.picker.${section.key}`)}>
-              <CountPill count={section.data.length} />
-            </SectionHeader>
-          )}
-          renderItem={renderRow}
-        />
-      </KeyboardAvoidingView>
-    </Modal>
+        ),
+      }}
+    />
   );
 }
 
 const useStyles = themedStyles(colors => ({
-  screen: {flex: 1, backgroundColor: colors.page},
-  bar: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    backgroundColor: colors.bar,
+  text: {paddingLeft: space.md, paddingVertical: space.sm},
+  name: {...typeScale.rowTitle, color: colors.text},
+  prompt: {...typeScale.body, color: colors.quiet},
+  chevron: {
+    justifyContent: 'center',
+    minHeight: sizes.touch,
+    paddingLeft: space.sm,
+    paddingRight: space.md,
   },
-  close: {margin: (sizes.header - sizes.touch) / 2},
-  title: {flex: 1, marginRight: sizes.header},
-  search: {...column, paddingHorizontal: space.edge, paddingTop: space.md},
-  note: {paddingHorizontal: space.edge},
-  row: {paddingVertical: space.sm},
-  fill: {flex: 1},
+  screen: {
+    ...StyleSheet.absoluteFill,
+    width: '100%',
+    maxHeight: '100%',
+    borderWidth: 0,
+    backgroundColor: colors.page,
+  },
 }));

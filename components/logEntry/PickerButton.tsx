@@ -1,4 +1,5 @@
 import type {ReactElement} from 'react';
+import type {StyleProp, ViewStyle} from 'react-native';
 
 import {sizes, space, themedStyles} from '../../stylesheets';
 import {Icon, type IconName} from '../common/Icon';
@@ -8,26 +9,28 @@ import {Touchable, type TouchableProps} from '../common/Touchable';
 interface PickerButtonProps extends TouchableProps {
   icon: IconName;
   text: string;
-  isEmpty?: boolean;
   isWrong: boolean;
+}
+
+/** The outline of a field that opens a picker. */
+export function usePickerFrame(isWrong: boolean): StyleProp<ViewStyle> {
+  const styles = useStyles();
+  return [styles.frame, isWrong && styles.wrong];
 }
 
 /** Looks like a field, and opens the picker that fills it. */
 export function PickerButton({
   icon,
   text,
-  isEmpty,
   isWrong,
   style,
   ...rest
 }: PickerButtonProps): ReactElement {
   const styles = useStyles();
+  const frame = usePickerFrame(isWrong);
   return (
-    <Touchable style={[styles.field, isWrong && styles.wrong, style]} {...rest}>
-      <Text
-        variant={isEmpty ? 'body' : 'rowTitle'}
-        tone={isEmpty ? 'quiet' : 'text'}
-        style={styles.text}>
+    <Touchable style={[frame, styles.field, style]} {...rest}>
+      <Text variant="rowTitle" style={styles.text}>
         {text}
       </Text>
       <Icon name={icon} tone="accent" />
@@ -42,6 +45,8 @@ const useStyles = themedStyles(colors => ({
     gap: space.sm,
     paddingHorizontal: space.md,
     paddingVertical: space.sm,
+  },
+  frame: {
     borderWidth: 1,
     borderColor: colors.outline,
     borderRadius: sizes.radius,

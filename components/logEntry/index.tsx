@@ -14,7 +14,7 @@ import {useNow} from '../common/useNow';
 import {useServices} from '../common/useServices';
 import type {StackProps} from '../navigation/routes';
 import {DraftForm} from './DraftForm';
-import {readChoices} from './pickerSections';
+import {readChoices} from './pickerItems';
 
 /** The draft as it was when the form opened. Undefined until it is read, and null if it is gone. */
 function useOpenedDraft(request: DraftRequest): Draft | null | undefined {

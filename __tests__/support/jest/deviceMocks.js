@@ -50,3 +50,8 @@ jest.mock('@react-native-vector-icons/material-design-icons', () => ({
   default: 'Icon',
   MaterialDesignIcons: 'Icon',
 }));
+
+// The presets' views never answer a measurement, and the dropdown opens only after one.
+require('@react-native/jest-preset/jest/MockNativeMethods').default.measureInWindow.mockImplementation(
+  answer => answer(16, 120, 328, 48),
+);
