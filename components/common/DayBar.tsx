@@ -54,7 +54,12 @@ export function DayBar({
         onPress={() => setPicking(true)}
         style={styles.day}>
         <View style={styles.name}>
-          <Text variant="title" role="none" style={styles.shrink}>
+          <Text
+            variant="title"
+            role="none"
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            style={styles.shrink}>
             {name}
           </Text>
           <Icon name="menu-down" tone="accent" size={24} />

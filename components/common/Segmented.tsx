@@ -47,6 +47,7 @@ export function Segmented<Value extends string | number>({
             <Text
               variant={chosen ? 'strong' : 'body'}
               tone={chosen ? 'onAccent' : 'text'}
+              maxFontSizeMultiplier={wrap ? undefined : 1.3}
               centred>
               {option.label}
             </Text>

@@ -51,7 +51,7 @@ function Legend({
       {keys
         .filter(([isShown]) => isShown)
         .map(([, icon, tone, words]) => (
-          <View key={icon} style={styles.line}>
+          <View key={icon} style={[styles.line, styles.shrink]}>
             <Icon name={icon} tone={tone} size={12} />
             <Text variant="caption" style={styles.shrink}>
               {words}
