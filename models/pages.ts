@@ -58,7 +58,6 @@ export const packedSyncPageSchema = z.object({
   ...syncPositionSchema.shape,
   ...packedRowsSchema.shape,
 });
-export type PackedSyncPage = z.output<typeof packedSyncPageSchema>;
 
 /** Pages run newest first. Each holds every entry from `coveredFrom` up to the request's `to`. */
 export const rangePositionSchema = z.object({

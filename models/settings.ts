@@ -3,7 +3,6 @@ import {z} from 'zod';
 import {geyserIdSchema} from './ids';
 
 export const THEMES = ['light', 'dark', 'auto'] as const;
-export type ThemeChoice = (typeof THEMES)[number];
 
 /** `HH:MM` on the phone's own clock. */
 export type ClockTime = string;
