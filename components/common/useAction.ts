@@ -1,4 +1,4 @@
-import {useRef, useState} from 'react';
+import {useMemo, useRef, useState} from 'react';
 
 import {flashError} from './flash';
 import {type AnyProblem, problemsOf, problemWords} from './problemWords';
@@ -16,6 +16,11 @@ export interface Action<Args extends unknown[]> {
   clear(field?: string): void;
 }
 
+const NONE: AnyProblem[] = [];
+
+const wordsOf = (problems: AnyProblem[]): string | undefined =>
+  problems.map(problemWords).join(' ') || undefined;
+
 const isAbout = (problem: AnyProblem, field: string): boolean =>
   problem.field === field || !!problem.field?.startsWith(`${field}.`);
 
@@ -29,7 +34,7 @@ export function useAction<Args extends unknown[]>(
 ): Action<Args> {
   const running = useRef(false);
   const [busy, setBusy] = useState(false);
-  const [problems, setProblems] = useState<AnyProblem[]>([]);
+  const [problems, setProblems] = useState(NONE);
 
   async function run(...args: Args): Promise<void> {
     if (running.current) {
@@ -37,14 +42,14 @@ export function useAction<Args extends unknown[]>(
     }
     running.current = true;
     setBusy(true);
-    setProblems([]);
+    setProblems(NONE);
     try {
       await perform(...args);
     } catch (error) {
       const found = problemsOf(error);
       setProblems(found);
       if (!fields) {
-        flashError(found.map(problemWords).join(' '));
+        flashError(wordsOf(found) ?? '');
       }
     } finally {
       running.current = false;
@@ -52,18 +57,20 @@ export function useAction<Args extends unknown[]>(
     }
   }
 
-  const wordsFor = (matches: (problem: AnyProblem) => boolean) =>
-    problems.filter(matches).map(problemWords).join(' ') || undefined;
-
-  return {
-    run,
-    busy,
-    errorFor: field => wordsFor(problem => problem.field === field),
-    error: wordsFor(problem => !fields?.some(field => isAbout(problem, field))),
-    setProblems,
-    clear: field =>
-      setProblems(shown =>
-        field ? shown.filter(problem => !isAbout(problem, field)) : [],
-      ),
-  };
+  // These stay the same while only `busy` changes, so that a form's fields need not render again.
+  const forFields = useMemo(
+    () => ({
+      errorFor: (field: string) =>
+        wordsOf(problems.filter(problem => problem.field === field)),
+      clear: (field?: string) =>
+        setProblems(shown =>
+          field ? shown.filter(problem => !isAbout(problem, field)) : NONE,
+        ),
+    }),
+    [problems],
+  );
+  const others = problems.filter(
+    problem => !fields?.some(field => isAbout(problem, field)),
+  );
+  return {run, busy, error: wordsOf(others), setProblems, ...forFields};
 }

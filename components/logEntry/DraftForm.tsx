@@ -122,7 +122,12 @@ export function DraftForm({
       {isVisitor && (
         <Banner icon="account-outline" text={t('logging.save.signInHint')} />
       )}
-      <FormFields draft={draft} choices={choices} problems={save} />
+      <FormFields
+        draft={draft}
+        choices={choices}
+        errorFor={save.errorFor}
+        clear={save.clear}
+      />
       {isDiscarding && (
         <DiscardDialog
           draft={draft}

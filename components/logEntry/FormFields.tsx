@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import type {Draft, EntryForm} from '../../models/draft';
@@ -15,16 +15,16 @@ import {LinkFields} from './LinkFields';
 import type {Choices} from './pickerItems';
 import {WhenField} from './WhenField';
 
-interface FormFieldsProps {
+interface FormFieldsProps extends Pick<Action<[]>, 'errorFor' | 'clear'> {
   draft: Draft;
   choices: Choices;
-  problems: Pick<Action<[]>, 'errorFor' | 'clear'>;
 }
 
-export function FormFields({
+export const FormFields = memo(function FormFields({
   draft,
   choices,
-  problems: {errorFor, clear},
+  errorFor,
+  clear,
 }: FormFieldsProps): ReactElement {
   const {t} = useTranslation();
   const {logging} = useServices();
@@ -130,4 +130,4 @@ export function FormFields({
       />
     </>
   );
-}
+});
