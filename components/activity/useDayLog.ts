@@ -1,4 +1,4 @@
-import type {UseQueryResult} from '@tanstack/react-query';
+import type {QueryClient, UseQueryResult} from '@tanstack/react-query';
 
 import type {ParkDay} from '../../models/time';
 import type {ShownEntry} from '../../models/views';
@@ -20,13 +20,24 @@ export interface DayLog {
   geysers: GeyserDay[];
 }
 
+const keyOf = (day: ParkDay) => ['dayLog', day];
+
+/** Resolves when any read of the day that is under way has ended. */
+export async function whenDayIsRead(
+  client: QueryClient,
+  day: ParkDay,
+): Promise<void> {
+  const query = client.getQueryCache().find({queryKey: keyOf(day)});
+  await query?.promise?.catch(() => undefined);
+}
+
 export function useDayLog(day: ParkDay): UseQueryResult<DayLog> {
   const navigation = useAppNavigation();
   // A save leads straight here, so the day is read while the form is still closing.
   const isUnderForm = (): boolean =>
     navigation.getParent()?.getState().routes.at(-1)?.name === 'LogEntry';
   return useLocalQuery(
-    ['dayLog', day],
+    keyOf(day),
     async ({reader}) => {
       const span = spanOfDay(day);
       const [around, coverage] = await Promise.all([

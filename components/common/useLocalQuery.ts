@@ -56,6 +56,8 @@ interface LocalQueryOptions {
   geyserId?: string;
   /** Shows the last key's result until the new key's is read. */
   keepPrevious?: boolean;
+  /** Keeps the result that it has, and catches up afterwards. */
+  paused?: boolean;
   /** For a read that a user waits on. It goes before all others, and while this holds even when hidden. */
   urgentWhile?: () => boolean;
 }
@@ -64,7 +66,7 @@ interface LocalQueryOptions {
 export function useLocalQuery<Data>(
   key: QueryKey,
   read: (services: Services) => Promise<Data>,
-  {geyserId, keepPrevious, urgentWhile}: LocalQueryOptions = {},
+  {geyserId, keepPrevious, paused, urgentWhile}: LocalQueryOptions = {},
 ): UseQueryResult<Data> {
   const services = useServices();
   const client = useQueryClient();
@@ -88,7 +90,9 @@ export function useLocalQuery<Data>(
   return useQuery({
     queryKey: key,
     queryFn: () => read(services),
-    enabled: () => isFocused() || !!urgentWhile?.(),
+    enabled: ({state}) =>
+      !(paused && state.data !== undefined) &&
+      (isFocused() || !!urgentWhile?.()),
     meta: {geyserId, urgent: !!urgentWhile},
     placeholderData: keepPrevious ? keepPreviousData : undefined,
   });

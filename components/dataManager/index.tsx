@@ -2,6 +2,7 @@ import {type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useStore} from 'zustand';
 
 import type {ParkMonth} from '../../models/time';
 import {spanOfMonth} from '../../rules/parkTime';
@@ -31,7 +32,13 @@ export function DataManagerScreen(): ReactElement {
   const {t} = useTranslation();
   const {bottom} = useSafeAreaInsets();
   const {downloads} = useServices();
-  const query = useLocalQuery(['storageUsage'], ({storage}) => storage.usage());
+  // Measuring reads every row, which after each page would take longer than the download.
+  const paused = useStore(downloads.status, ({state}) => state === 'running');
+  const query = useLocalQuery(
+    ['storageUsage'],
+    ({storage}) => storage.usage(),
+    {paused},
+  );
   const [dialog, setDialog] = useState<OpenDialog | null>(null);
   const closeDialog = (): void => setDialog(null);
   const usage = query.data;

@@ -1,4 +1,5 @@
-import {type ReactElement, useLayoutEffect, useState} from 'react';
+import {useQueryClient} from '@tanstack/react-query';
+import {memo, type ReactElement, useLayoutEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useStore} from 'zustand';
 
@@ -6,6 +7,7 @@ import type {Draft} from '../../models/draft';
 import type {ShownEntry} from '../../models/views';
 import {holdsWork, timeOf} from '../../rules/drafts';
 import {parkDayOf} from '../../rules/parkTime';
+import {whenDayIsRead} from '../activity/useDayLog';
 import {Banner} from '../common/Banner';
 import {IconButton} from '../common/Button';
 import {ConfirmDialog} from '../common/Dialog';
@@ -41,7 +43,7 @@ interface DraftFormProps {
   notice: ReactElement | null;
 }
 
-export function DraftForm({
+export const DraftForm = memo(function DraftForm({
   draft,
   choices,
   notice,
@@ -49,6 +51,7 @@ export function DraftForm({
   const {t} = useTranslation();
   const {account, logging} = useServices();
   const navigation = useAppNavigation();
+  const queries = useQueryClient();
   const now = useNow();
   const geyserName = useGeyserName();
   const isVisitor = useStore(account.session, ({user}) => user === null);
@@ -81,12 +84,15 @@ export function DraftForm({
       flashError(t('logging.save.clashed'));
       navigation.replace('Queue');
     } else if (outcome.is === 'saved') {
+      const day = parkDayOf(timeOf(outcome.draft));
+      // Changing screens first would hold up each step of that read, and draw the list twice.
+      await whenDayIsRead(queries, day);
       flashSuccess(t('logging.save.done'));
       if (draft.purpose.is === 'mend') {
         navigation.goBack();
       } else {
         const params = {
-          day: parkDayOf(timeOf(outcome.draft)),
+          day,
           savedEntryId: draft.id,
         };
         navigation.popTo('Home', {screen: 'Activity', params});
@@ -153,4 +159,4 @@ export function DraftForm({
       )}
     </FormPage>
   );
-}
+});
