@@ -58,6 +58,22 @@ test('every field of an entry reaches the phone unchanged', async () => {
   );
 });
 
+test("a user's own entries come newest first, however far apart they lie", async () => {
+  const by = {authorId: t.user.id, authorName: t.user.fullName};
+  const own = await seed(
+    [0, 7, 14, 100, 900].map(days => ({time: NOON - days * DAY, ...by})),
+  );
+  await seed(series(50, NOON, DAY));
+  await t.phone.app.downloads.download({from: NOON - 1000 * DAY, to: NOON});
+  await t.phone.sync();
+  for (const limit of [2, 4, 50]) {
+    const found = await t.phone.app.reader.ownEntries({limit});
+    expect(found.map(({id}) => id)).toEqual(
+      own.slice(0, limit).map(({id}) => id),
+    );
+  }
+});
+
 test('a sync with nothing new is one request with under 1 KB of body', async () => {
   await seed(series(500, NOON, 10 * MINUTE));
   await t.phone.sync();

@@ -4,6 +4,12 @@ import type {Sql} from './sql';
 export const authorIdFromHex = (hex: string): string | null =>
   hex ? hexToUuid(hex) : null;
 
+export const authorKeyOf = (
+  sql: Sql,
+  id: string,
+): Promise<number | undefined> =>
+  sql.value('SELECT key FROM authors WHERE id = unhex(?)', uuidToHex(id));
+
 export async function authorKeysOf(
   sql: Sql,
   authors: readonly (readonly [id: string | null, name: string])[],

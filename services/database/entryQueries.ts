@@ -5,13 +5,12 @@ import {
   packTraits,
   statusOf,
   typeOf,
-  uuidToHex,
 } from '../../models/packedEntries';
 import type {Report} from '../../models/report';
-import {type Instant, SECOND, type Span} from '../../models/time';
+import {DAY, FOREVER, type Instant, SECOND, type Span} from '../../models/time';
 import type {ShownEntry} from '../../models/views';
 import type {SqlValue} from '../ports';
-import {authorIdFromHex} from './authors';
+import {authorIdFromHex, authorKeyOf} from './authors';
 import {ID_LIST, idList, secondsOf, toSeconds} from './columns';
 import type {Sql} from './sql';
 
@@ -140,20 +139,33 @@ export const mirroredLatest = (
     query.limit,
   );
 
-/** A negative limit is none. */
-export const mirroredByAuthor = (
+/** At least the latest `limit`. No index serves authors, so it looks back in ever longer steps from `now`. */
+export async function mirroredByAuthor(
   sql: Sql,
-  query: {authorId: string; since: Instant; limit: number},
-): Promise<ShownEntry[]> =>
-  selectEntries(
-    sql,
-    `${BY_GEYSER} WHERE e.time >= ?
-      AND e.author IN (SELECT key FROM authors WHERE id = unhex(?))
-    ORDER BY e.time DESC LIMIT ?`,
-    toSeconds(query.since),
-    uuidToHex(query.authorId),
-    query.limit,
-  );
+  query: {authorId: string; since: Instant; now: Instant; limit: number},
+): Promise<ShownEntry[]> {
+  const {authorId, since, now, limit} = query;
+  const key = await authorKeyOf(sql, authorId);
+  const found: ShownEntry[][] = [];
+  let count = 0;
+  for (
+    let to = FOREVER, reach = 7 * DAY;
+    key !== undefined && to > since && count < limit;
+    reach *= 2
+  ) {
+    const from = Math.max(since, now - reach);
+    const entries = await selectEntries(
+      sql,
+      `${BY_GEYSER} WHERE e.time >= ? AND e.time < ? AND e.author = ?`,
+      ...secondsOf({from, to}),
+      key,
+    );
+    found.push(entries);
+    count += entries.length;
+    to = from;
+  }
+  return found.flat();
+}
 
 /** The latest `limit` eruption reports that are not hidden. A negative limit is none. */
 export async function mirroredReports(

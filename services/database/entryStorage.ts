@@ -1,11 +1,7 @@
-import {
-  hexIdAt,
-  type PackedEntries,
-  uuidToHex,
-} from '../../models/packedEntries';
+import {hexIdAt, type PackedEntries} from '../../models/packedEntries';
 import {type Instant, SECOND, type Span} from '../../models/time';
 import type {SqlValue} from '../ports';
-import {authorKeysOf} from './authors';
+import {authorKeyOf, authorKeysOf} from './authors';
 import {ID_LIST, idList, secondsOf, TEXT_LIST} from './columns';
 import {geyserKeysOf} from './geysers';
 import type {Sql} from './sql';
@@ -99,10 +95,7 @@ export async function removeSpan(
 
 /** Removes an account's name and all that it wrote. */
 export async function removeAuthor(sql: Sql, id: string): Promise<void> {
-  const key = await sql.value<number>(
-    'SELECT key FROM authors WHERE id = unhex(?)',
-    uuidToHex(id),
-  );
+  const key = await authorKeyOf(sql, id);
   if (key === undefined) {
     return;
   }

@@ -37,7 +37,7 @@ export interface Reader {
     limit: number;
     before?: Instant;
   }): Promise<ShownEntry[]>;
-  /** Newest first. Without `since` it looks through all that is stored. */
+  /** Newest first. */
   ownEntries(query: {limit: number; since?: Instant}): Promise<ShownEntry[]>;
   /** Oldest first. Pending reports count. Hidden, failed and deleted ones do not. */
   reports(query: ReportQuery): Promise<Report[]>;
@@ -122,7 +122,12 @@ export function createReader(
         if (!authorId) {
           return [];
         }
-        const query = {authorId, since, limit: limit + overlay.size};
+        const query = {
+          authorId,
+          since,
+          now: now(),
+          limit: limit + overlay.size,
+        };
         const entries = layOver(
           await mirroredByAuthor(sql, query),
           overlay,

@@ -21,7 +21,7 @@ import {refusalOf} from '../refusal';
  */
 async function beginRebuild(tx: Transaction): Promise<void> {
   for (const authorId of await readAccountIds(tx)) {
-    const query = {authorId, since: -FOREVER, limit: -1};
+    const query = {authorId, since: -FOREVER, now: FOREVER, limit: Infinity};
     await storeSalvage(tx, await mirroredByAuthor(tx, query));
   }
   const held = (await Holdings.read(tx)).ofAny();
