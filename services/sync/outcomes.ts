@@ -1,6 +1,6 @@
 import type {ApiError} from '../../models/problem';
 import type {QueuedWrite} from '../../models/views';
-import {entryIdOf, type Outcome} from '../../models/writes';
+import {entryIdOf, type Outcome, type Write} from '../../models/writes';
 import {tidyEntry} from '../../rules/validation';
 import {
   markFailed,
@@ -46,14 +46,8 @@ async function settleRefusal(
   // The later edit is the user's whole draft. It takes the refused write's place and its base.
   const fields = tidyEntry(next.write.body);
   await removeWrites(tx, [next]);
-  await replaceWrite(
-    tx,
-    item.seq,
-    newKey,
-    write.op === 'create'
-      ? {...write, body: {...write.body, ...fields}}
-      : {...write, body: {...write.body, ...fields}},
-  );
+  const body = {...write.body, ...fields};
+  await replaceWrite(tx, item.seq, newKey, {...write, body} as Write);
   if (status === 409) {
     await markFailed(tx, item.seq, error);
   }
