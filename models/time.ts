@@ -23,6 +23,8 @@ export interface Span {
   to: Instant;
 }
 
+export const ALL_TIME: Span = {from: -FOREVER, to: FOREVER};
+
 export const toIso = (instant: Instant): string =>
   new Date(instant).toISOString();
 

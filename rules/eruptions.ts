@@ -3,6 +3,7 @@ import {median} from 'simple-statistics';
 import type {Eruption, SpacedEruption} from '../models/eruption';
 import type {Report} from '../models/report';
 import {type Instant, MINUTE, SECOND, type Span} from '../models/time';
+import {byTime} from './timeOrder';
 
 const AGREE_WITHIN = 2 * MINUTE;
 /** An eruption found under way ranks with a start that is known to about this many minutes. */
@@ -22,9 +23,6 @@ const bestFirst = (a: Report, b: Report): number =>
   Number(hasSeenStart(b)) - Number(hasSeenStart(a)) ||
   a.uncertaintyMin - b.uncertaintyMin ||
   a.time - b.time;
-
-const byTime = (a: Report, b: Report): number =>
-  a.time - b.time || (a.id < b.id ? -1 : 1);
 
 /** The median time between starts. A duration beyond it is a forgotten stopwatch. */
 function longestBelievableDuration(reports: readonly Report[]): number {

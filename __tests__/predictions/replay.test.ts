@@ -1,10 +1,12 @@
 import {execFileSync} from 'node:child_process';
-import {mkdtempSync, rmSync, writeFileSync} from 'node:fs';
-import {tmpdir} from 'node:os';
+import {writeFileSync} from 'node:fs';
 import {join} from 'node:path';
 
+import {scratchFolders} from '../server/folders';
 import {spawnGeyser} from '../support/command';
 import {recordPath, testOnRecords} from '../support/records';
+
+const newFolder = scratchFolders();
 
 async function replay(file: string) {
   const {code, stdout} = await spawnGeyser(['replay', file]).ended;
@@ -13,7 +15,7 @@ async function replay(file: string) {
 }
 
 test('a replay never looks ahead, whatever the order of the file', async () => {
-  const folder = mkdtempSync(join(tmpdir(), 'geyser-replay-'));
+  const folder = newFolder();
   const rows = Array.from(
     {length: 40},
     (_, index) => `Grand,${1_700_000_000 + index * 5400 + (index % 3) * 300}`,
@@ -28,7 +30,6 @@ test('a replay never looks ahead, whatever the order of the file', async () => {
         .map(line => JSON.parse(line));
     }),
   );
-  rmSync(folder, {recursive: true});
 
   expect(whole).toHaveLength(40);
   expect(whole.slice(0, 20)).toEqual(early);

@@ -1,21 +1,17 @@
-import {InvalidArgumentError, program} from 'commander';
+import {program} from 'commander';
 
+import {wholeNumber} from '../../server/cli/options';
 import {createSimulation} from './simulation';
 
-function wholeNumber(text: string) {
-  if (!/^[1-9]\d*$/.test(text)) {
-    throw new InvalidArgumentError('Give a whole number from 1.');
-  }
-  return Number(text);
-}
+const fromOne = wholeNumber(1, Number.MAX_SAFE_INTEGER);
 
 program
   .name('npm run simulate --')
   .description(
     'Runs phones against the server under random faults, and judges the outcome.',
   )
-  .option('--seeds <count>', 'how many seeds to run', wholeNumber, 200)
-  .option('--first <seed>', 'the first seed', wholeNumber, 1)
+  .option('--seeds <count>', 'how many seeds to run', fromOne, 200)
+  .option('--first <seed>', 'the first seed', fromOne, 1)
   .option('--no-idempotency', 'make the server forget keys, which must fail')
   .action(async ({seeds, first, idempotency}) => {
     const simulation = await createSimulation({idempotency});

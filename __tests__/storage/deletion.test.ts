@@ -1,5 +1,4 @@
-import {mkdtempSync, readdirSync, rmSync, statSync} from 'node:fs';
-import {tmpdir} from 'node:os';
+import {readdirSync, statSync} from 'node:fs';
 import {join} from 'node:path';
 
 import fc from 'fast-check';
@@ -7,12 +6,12 @@ import fc from 'fast-check';
 import {DAY, HOUR, MINUTE, SECOND} from '../../models/time';
 import {addMonths, parkMonthOf, spanOfMonth} from '../../rules/parkTime';
 import {isOlderThan} from '../../rules/storage';
+import {scratchFolders} from '../server/folders';
 import {killAt} from '../support/sqliteFaults';
 import {NOON, type Phone, worldForEachTest} from '../support/world';
 
 const t = worldForEachTest();
-const root = mkdtempSync(join(tmpdir(), 'geyser-storage-'));
-afterAll(() => rmSync(root, {recursive: true}));
+const newFolder = scratchFolders();
 
 const monthsBack = (count: number) => addMonths('2026-07', -count);
 const YEAR = Array.from({length: 12}, (_, index) => monthsBack(index));
@@ -31,7 +30,7 @@ function seedYear(count: number) {
 }
 
 async function phoneWithYearOnDisk() {
-  const folder = mkdtempSync(join(root, 'phone-'));
+  const folder = newFolder();
   const phone = await t.world.phone({
     user: t.user,
     file: join(folder, 'geysers.db'),

@@ -1,22 +1,20 @@
-import {mkdtempSync, rmSync} from 'node:fs';
-import {tmpdir} from 'node:os';
 import {join} from 'node:path';
 
 import {MINUTE} from '../../models/time';
 import {readBackup} from '../../server/backup/readBackup';
 import {restoreBackup} from '../../server/backup/restore';
 import {writeBackup} from '../../server/backup/writeBackup';
+import {scratchFolders} from '../server/folders';
 import {NO_SIGNAL} from '../support/transport';
 import {NOON, type Phone, worldForEachTest} from '../support/world';
 
 const t = worldForEachTest();
-const folder = mkdtempSync(join(tmpdir(), 'geyser-restore-'));
-afterAll(() => rmSync(folder, {recursive: true}));
+const newFolder = scratchFolders();
 
 /** Returns how to go back to it. */
 async function backUp() {
   const {store} = t.world.server;
-  const copyDir = mkdtempSync(join(folder, 'site-'));
+  const copyDir = newFolder();
   const path = join(copyDir, 'backup');
   await store.read(db => writeBackup(db, path, store.now()));
   return async () =>

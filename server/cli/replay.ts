@@ -2,7 +2,7 @@ import type {Command} from 'commander';
 
 import type {Estimate} from '../../models/prediction';
 import type {Report} from '../../models/report';
-import {DAY, FOREVER, toIso} from '../../models/time';
+import {ALL_TIME, DAY, toIso} from '../../models/time';
 import {nameKey} from '../../rules/geyserNames';
 import {HISTORY} from '../../rules/predictions/forecast';
 import {forecastAfter} from '../../rules/predictions/replay';
@@ -12,7 +12,6 @@ import {dateOrderOption, encodingOption, wholeNumber} from './options';
 import {print, tell} from './terminal';
 
 const MOST_DAYS = HISTORY.within / DAY;
-const ALL_TIME = [{from: -FOREVER, to: FOREVER}];
 
 const written = (estimate: Estimate | null) =>
   estimate && {
@@ -44,7 +43,7 @@ export function* replayLines(
       status: row.status,
     });
     const last = reports.length - 1;
-    const forecast = forecastAfter(reports, last, ALL_TIME, days * DAY);
+    const forecast = forecastAfter(reports, last, [ALL_TIME], days * DAY);
     yield JSON.stringify({
       geyser: name,
       after: toIso(row.time),

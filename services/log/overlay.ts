@@ -3,6 +3,7 @@ import {wholeSecond} from '../../models/time';
 import type {QueuedWrite, ShownEntry, SyncState} from '../../models/views';
 import {entryIdOf} from '../../models/writes';
 import {firstVersion} from '../../rules/firstVersion';
+import {byTime} from '../../rules/timeOrder';
 import {tidyEntry} from '../../rules/validation';
 import {mirroredWithIds} from '../database/entryQueries';
 import {readWritesBy} from '../database/outbox';
@@ -76,11 +77,6 @@ export async function readOverlay(
   }
   return overlay;
 }
-
-export const byTime = (
-  a: {time: number; id: string},
-  b: {time: number; id: string},
-): number => a.time - b.time || (a.id < b.id ? -1 : 1);
 
 /** A query's mirror rows with the overlay applied, oldest first. `matches` is the query's condition. */
 export function layOver<Row extends {id: string; time: number}>(

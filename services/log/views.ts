@@ -11,18 +11,13 @@ import type {
 } from '../../models/views';
 import {mergeReports} from '../../rules/eruptions';
 import {contains} from '../../rules/spans';
+import {byTime} from '../../rules/timeOrder';
 import {readComments} from '../database/comments';
 import {mirroredReports, mirroredWithIds} from '../database/entryQueries';
 import {readWritesOnEntry} from '../database/outbox';
 import {readReaction} from '../database/reactions';
 import type {Sql} from '../database/sql';
-import {
-  byTime,
-  layOver,
-  type Overlay,
-  readOverlay,
-  syncStateOf,
-} from './overlay';
+import {layOver, type Overlay, readOverlay, syncStateOf} from './overlay';
 
 export interface ReportQuery {
   geyserId: string;

@@ -1,5 +1,5 @@
 import type {User} from '../../models/account';
-import {FOREVER, type Instant} from '../../models/time';
+import {ALL_TIME, type Instant} from '../../models/time';
 import {entryIdOf} from '../../models/writes';
 import {PROTECTED_ERUPTIONS, type Protections} from '../../rules/storage';
 import {mirroredWithIds} from '../database/entryQueries';
@@ -36,11 +36,10 @@ async function readLastEruptionTimes(
   overlay: Overlay,
   geyserId: string,
 ): Promise<Instant[]> {
-  const span = {from: -FOREVER, to: FOREVER};
   const {reports, eruptions} = await readEruptionsUntil(
     sql,
     overlay,
-    {geyserId, span, limit: 4 * PROTECTED_ERUPTIONS},
+    {geyserId, span: ALL_TIME, limit: 4 * PROTECTED_ERUPTIONS},
     // The earliest one read may lack some of its reports.
     found => found.length > PROTECTED_ERUPTIONS + 1,
   );

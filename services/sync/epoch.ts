@@ -1,5 +1,5 @@
 import type {AnswerHead} from '../../models/pages';
-import {FOREVER} from '../../models/time';
+import {ALL_TIME, FOREVER} from '../../models/time';
 import {gapsIn} from '../../rules/spans';
 import {mirroredByAuthor} from '../database/entryQueries';
 import {removeSpan} from '../database/entryStorage';
@@ -26,7 +26,7 @@ async function beginRebuild(tx: Transaction): Promise<void> {
   }
   const held = (await Holdings.read(tx)).ofAny();
   const geyserIds = await readGeyserIds(tx);
-  for (const unheld of gapsIn({from: -FOREVER, to: FOREVER}, held)) {
+  for (const unheld of gapsIn(ALL_TIME, held)) {
     await removeSpan(tx, unheld, geyserIds);
   }
   await tx.run('DELETE FROM reactions');
