@@ -51,6 +51,8 @@ export const syncPositionSchema = z.object({
   cursor: stampSchema,
   hasMore: z.boolean(),
   site: siteSchema,
+  /** With `days`: the page holds every entry from here on. */
+  coveredFrom: instantSchema.optional(),
 });
 
 export const packedSyncPageSchema = z.object({

@@ -75,6 +75,9 @@ export function addMonths(month: ParkMonth, count: number): ParkMonth {
 
 export const startOfDay = (day: ParkDay): Instant => instantsAt(day, 0)[0];
 
+export const startOfDaysAgo = (now: Instant, days: number): Instant =>
+  startOfDay(addDays(parkDayOf(now), -days));
+
 export const spanOfDay = (day: ParkDay): Span => ({
   from: startOfDay(day),
   to: startOfDay(addDays(day, 1)),

@@ -16,7 +16,7 @@ import {MAX_BODY_BYTES} from '../models/writes';
 import {version} from '../package.json';
 import type {Backend} from './backend';
 import {errorHandler, notFound} from './http/errors';
-import {securityHeaders, serveBrowserBuild} from './http/web';
+import {API_HEADERS, serveBrowserBuild} from './http/web';
 import {tooManyAttempts} from './refusal';
 import {addAccountRoutes} from './routes/account';
 import {addAuthRoutes} from './routes/auth';
@@ -69,7 +69,7 @@ export async function createApp(backend: Backend): Promise<FastifyInstance> {
   app.setNotFoundHandler(() => Promise.reject(notFound()));
   acceptJsonOnly(app);
 
-  await app.register(helmet, securityHeaders(backend.webcamUrl));
+  await app.register(helmet, API_HEADERS);
   await app.register(compress, {
     encodings: ['br', 'gzip'],
     // On packed rows this is smaller than gzip, in a third of the time.
@@ -78,7 +78,7 @@ export async function createApp(backend: Backend): Promise<FastifyInstance> {
     globalDecompression: false,
   });
   await describeApi(app);
-  await serveBrowserBuild(app, backend.webDir);
+  await app.register(web => serveBrowserBuild(web, backend));
   if (backend.standIn) {
     addSwitchRoutes(app, backend.standIn);
   }

@@ -31,7 +31,7 @@ it('fetches nothing unasked, downloads in steps, and then asks for location', as
   expect(phone.requests).toEqual([]);
 
   await press('Download the last 7 days');
-  expect(await screen.findByText('Step 2 of 3')).toBeOnTheScreen();
+  expect(await screen.findByText('Step 2 of 2')).toBeOnTheScreen();
   release();
   expect(prompt).not.toHaveBeenCalled();
   await press('Allow location');

@@ -241,6 +241,19 @@ describe('the browser build', () => {
     expect((await request('GET', '/webcam')).body).toEqual({url: webcamUrl});
   });
 
+  test('leaves the API with only the headers that guard JSON', async () => {
+    const {request} = await open({webDir: build()});
+    const {headers} = await request('GET', '/sync');
+    expect(headers).toMatchObject({
+      'content-security-policy': "default-src 'none'",
+      'cross-origin-resource-policy': 'same-origin',
+      'x-content-type-options': 'nosniff',
+      'x-frame-options': 'DENY',
+      'strict-transport-security': 'max-age=31536000',
+    });
+    expect(JSON.stringify(headers).length).toBeLessThan(600);
+  });
+
   test('when it is missing, the root says how to get it', async () => {
     const {request} = await open({webDir: newFolder()});
     expect((await request('GET', '/')).text).toContain('npm run build:web');

@@ -269,6 +269,19 @@ describe('11. held ranges', () => {
   });
 });
 
+test.each([
+  [700, ['/sync', '/entries']],
+  [4500, ['/sync', '/entries', '/entries']],
+])(
+  '12. a first download of %i entries asks %j, whatever the phone’s clock says',
+  async (count, paths) => {
+    await seed([...series(count, NOON, 2 * MINUTE), {time: NOON - 9 * DAY}]);
+    const fresh = await t.world.phone({now: () => NOON - 900 * DAY});
+    expect(fresh.requests.map(({url}) => url.split('?')[0])).toEqual(paths);
+    expect(await fresh.entries()).toHaveLength(count);
+  },
+);
+
 test('12. the first download gives the same standard prediction as all the data', async () => {
   const all = await seed([
     ...series(700, NOON, 91 * MINUTE),

@@ -67,6 +67,22 @@ describe('2. saved means committed', () => {
     expect(await counts()).toEqual({pending: 2, failed: 0});
   });
 
+  test('every commit that changes the outbox waits for the disk, also straight after a download', async () => {
+    const {driver} = t.phone.device;
+    const levels: unknown[] = [];
+    await t.phone.sync();
+    driver.before = sql => {
+      if (/^(INSERT INTO|UPDATE|DELETE FROM) outbox/.test(sql)) {
+        levels.push(driver.raw.pragma('synchronous', {simple: true}));
+      }
+    };
+    await t.phone.log();
+    await t.phone.sync();
+    const FULL = 2;
+    expect(levels.length).toBeGreaterThanOrEqual(3);
+    expect(new Set(levels)).toEqual(new Set([FULL]));
+  });
+
   test('saving twice at once saves once', async () => {
     const {journal} = t.phone.app;
     const [fields] = await t.world.server.seedEntries([{text: 'seen'}]);

@@ -10,7 +10,7 @@ import {useServices} from '../common/useServices';
 import {BluePage} from './BluePage';
 import {Fountain} from './Fountain';
 
-const STEPS = ['changes', 'recent', 'history'] as const;
+const STEPS = ['recent', 'history'] as const;
 
 export function FirstDownload({onDone}: {onDone(): void}): ReactElement {
   const {t} = useTranslation();

@@ -1,9 +1,11 @@
 import {existsSync} from 'node:fs';
 import {basename, join, resolve} from 'node:path';
 
-import type {FastifyHelmetOptions} from '@fastify/helmet';
+import helmet, {type FastifyHelmetOptions} from '@fastify/helmet';
 import serveStatic from '@fastify/static';
 import type {FastifyInstance} from 'fastify';
+
+import type {Backend} from '../backend';
 
 /** The bundler puts a hash of the content in these files' names. */
 const HASHED_NAME = /[.-][0-9a-f]{32}[.@]/;
@@ -11,8 +13,13 @@ const HASHED_NAME = /[.-][0-9a-f]{32}[.@]/;
 export const hasBrowserBuild = (webDir: string): boolean =>
   existsSync(join(webDir, 'index.html'));
 
+const COMMON_HEADERS = {
+  strictTransportSecurity: {includeSubDomains: false},
+  xFrameOptions: {action: 'deny'},
+} as const;
+
 /** No `upgrade-insecure-requests`, which would break the site on plain http. */
-export function securityHeaders(webcamUrl?: string): FastifyHelmetOptions {
+function pageHeaders(webcamUrl?: string): FastifyHelmetOptions {
   // A stream's playlist may name segments on any other https host.
   const stream =
     webcamUrl && URL.canParse(webcamUrl)
@@ -35,15 +42,31 @@ export function securityHeaders(webcamUrl?: string): FastifyHelmetOptions {
         frameAncestors: ["'none'"],
       },
     },
-    strictTransportSecurity: {includeSubDomains: false},
-    xFrameOptions: {action: 'deny'},
+    ...COMMON_HEADERS,
   };
 }
 
+/** JSON is never drawn as a page, and on a weak signal a page's headers would outweigh a sync. */
+export const API_HEADERS: FastifyHelmetOptions = {
+  contentSecurityPolicy: {
+    useDefaults: false,
+    directives: {defaultSrc: ["'none'"]},
+  },
+  ...COMMON_HEADERS,
+  crossOriginOpenerPolicy: false,
+  originAgentCluster: false,
+  referrerPolicy: false,
+  xDnsPrefetchControl: false,
+  xDownloadOptions: false,
+  xPermittedCrossDomainPolicies: false,
+  xXssProtection: false,
+};
+
 export async function serveBrowserBuild(
   app: FastifyInstance,
-  webDir?: string,
+  {webDir, webcamUrl}: Backend,
 ): Promise<void> {
+  await app.register(helmet, pageHeaders(webcamUrl));
   if (!webDir || !hasBrowserBuild(webDir)) {
     app.get('/', {schema: {hide: true}}, async () =>
       [

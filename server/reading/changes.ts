@@ -1,17 +1,18 @@
 import {type Expression, sql, type SqlBool} from 'kysely';
 
 import type {AnswerHead, Rows, Site} from '../../models/pages';
-import {DAY, type Instant, type Span} from '../../models/time';
-import {userOfToken} from '../accounts/sessions';
+import {DAY, FOREVER, type Instant, type Span} from '../../models/time';
+import {startOfDaysAgo} from '../../rules/parkTime';
 import {readGeysers} from '../database/geysers';
 import {readSite} from '../database/site';
 import type {Store} from '../database/store';
-import type {Db} from '../database/tables';
+import {readRangeRows} from './range';
 import {
   type Matching,
   NO_ROWS,
   readHead,
   type Reading,
+  readingAs,
   readPredictions,
   readWholeEntries,
 } from './rows';
@@ -23,11 +24,13 @@ export interface ChangesRequest {
   since?: Instant;
   /** Left out, every change is wanted. */
   held?: Span[];
+  /** Without `since`: also the newest page of today and so many park days before it. */
+  days?: number;
   limit: number;
   token?: string;
 }
 
-type Changes = Rows & {cursor: Instant};
+type Changes = Rows & {cursor: Instant; coveredFrom?: Instant};
 export type ChangesPage = AnswerHead & Changes & {hasMore: boolean; site: Site};
 
 type Synced = 'entries' | 'predictions' | 'tombstones';
@@ -38,16 +41,32 @@ const isHeld = (column: string, held: Span[]): Expression<SqlBool>[] =>
       sql`(${sql.ref(column)} >= ${from} and ${sql.ref(column)} < ${to})`,
   );
 
-async function readStart(db: Db, head: AnswerHead): Promise<Changes> {
+async function readStart(
+  reading: Reading,
+  {days, limit}: ChangesRequest,
+  {asOf, serverTime: now}: AnswerHead,
+): Promise<Changes> {
+  const {db} = reading;
+  const recent =
+    days === undefined
+      ? undefined
+      : await readRangeRows(reading, {
+          from: startOfDaysAgo(now, days),
+          to: FOREVER,
+          limit,
+        });
+  const current = await readPredictions(
+    db
+      .selectFrom('predictions')
+      .where('windowEnd', '>', now - DAY)
+      .where('centre', '<', recent?.coveredFrom ?? FOREVER),
+  );
   return {
     ...NO_ROWS,
+    ...recent,
     geysers: await readGeysers(db),
-    predictions: await readPredictions(
-      db
-        .selectFrom('predictions')
-        .where('windowEnd', '>', head.serverTime - DAY),
-    ),
-    cursor: head.asOf,
+    predictions: [...current, ...(recent?.predictions ?? [])],
+    cursor: asOf,
   };
 }
 
@@ -122,12 +141,11 @@ export function readChanges(
     const {since} = request;
     const head = await readHead(db, store.now());
     let changes: Changes = {...NO_ROWS, cursor: head.asOf};
-    if (since === undefined) {
-      changes = await readStart(db, head);
-    } else if (since < head.asOf) {
-      const user = await userOfToken(db, request.token, head.serverTime);
-      const reading = {db, jsonRows: store.jsonRows, userId: user?.id};
-      changes = await readAfter(reading, since, request, head);
+    if (since === undefined || since < head.asOf) {
+      const reading = await readingAs(store, db, request.token);
+      changes = await (since === undefined
+        ? readStart(reading, request, head)
+        : readAfter(reading, since, request, head));
     }
     return {
       ...head,

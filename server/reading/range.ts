@@ -7,20 +7,24 @@ import type {
   Rows,
 } from '../../models/pages';
 import type {Instant} from '../../models/time';
-import {userOfToken} from '../accounts/sessions';
 import type {Store} from '../database/store';
 import type {Tables} from '../database/tables';
-import {NO_ROWS, readHead, readPredictions, readWholeEntries} from './rows';
+import {
+  NO_ROWS,
+  readHead,
+  type Reading,
+  readingAs,
+  readPredictions,
+  readWholeEntries,
+} from './rows';
 
-export interface RangePageRequest extends RangeRequest {
+interface RangeRowsRequest extends RangeRequest {
   limit: number;
   /** Stop at the latest this many entries. */
   latest?: number;
-  token?: string;
 }
 
-export type RangePage = AnswerHead &
-  Rows & {coveredFrom: Instant; hasMore: boolean};
+type RangeRows = Rows & {coveredFrom: Instant; hasMore: boolean};
 
 function isWantedGeyser({only, except}: GeyserFilter): Expression<SqlBool> {
   const {eb, and} = expressionBuilder<Tables, 'entries'>();
@@ -31,59 +35,66 @@ function isWantedGeyser({only, except}: GeyserFilter): Expression<SqlBool> {
 }
 
 /** The newest page of a range. It never splits a second. */
-export function readRange(
-  store: Store,
-  request: RangePageRequest,
-): Promise<RangePage> {
-  const {from, to, latest, limit, token} = request;
-  return store.read(async db => {
-    const head = await readHead(db, store.now());
-    const user = await userOfToken(db, token, head.serverTime);
-    const reading = {db, jsonRows: store.jsonRows, userId: user?.id};
-    const entriesIn = (start: Instant, end: Instant) =>
-      db
-        .selectFrom('entries')
-        .where('time', '>=', start)
-        .where('time', '<', end)
-        .where(isWantedGeyser(request));
-    const predictionsFrom = (start: Instant) =>
-      db
-        .selectFrom('predictions')
-        .where('centre', '>=', start)
-        .where('centre', '<', to)
-        .where(isWantedGeyser(request));
+export async function readRangeRows(
+  reading: Reading,
+  request: RangeRowsRequest,
+): Promise<RangeRows> {
+  const {db} = reading;
+  const {from, to, latest, limit} = request;
+  const entriesIn = (start: Instant, end: Instant) =>
+    db
+      .selectFrom('entries')
+      .where('time', '>=', start)
+      .where('time', '<', end)
+      .where(isWantedGeyser(request));
+  const predictionsFrom = (start: Instant) =>
+    db
+      .selectFrom('predictions')
+      .where('centre', '>=', start)
+      .where('centre', '<', to)
+      .where(isWantedGeyser(request));
 
-    const oldest = await entriesIn(from, to)
+  const oldest = await entriesIn(from, to)
+    .select('time')
+    .orderBy('time', 'desc')
+    .limit(1)
+    .offset((latest ?? limit) - 1)
+    .executeTakeFirst();
+  const isCut =
+    oldest &&
+    (await entriesIn(from, oldest.time)
       .select('time')
       .orderBy('time', 'desc')
       .limit(1)
-      .offset((latest ?? limit) - 1)
-      .executeTakeFirst();
-    const isCut =
-      oldest &&
-      (await entriesIn(from, oldest.time)
-        .select('time')
-        .orderBy('time', 'desc')
-        .limit(1)
-        .executeTakeFirst());
-    let coveredFrom = isCut ? oldest.time : from;
+      .executeTakeFirst());
+  let coveredFrom = isCut ? oldest.time : from;
 
-    // Years of park predictions with few entries among them need pages too.
-    const [lastPrediction, beyond] = await predictionsFrom(coveredFrom)
-      .select('centre')
-      .orderBy('centre', 'desc')
-      .limit(2)
-      .offset(limit - 1)
-      .execute();
-    coveredFrom = beyond ? lastPrediction.centre : coveredFrom;
+  // Years of park predictions with few entries among them need pages too.
+  const [lastPrediction, beyond] = await predictionsFrom(coveredFrom)
+    .select('centre')
+    .orderBy('centre', 'desc')
+    .limit(2)
+    .offset(limit - 1)
+    .execute();
+  coveredFrom = beyond ? lastPrediction.centre : coveredFrom;
 
-    return {
-      ...head,
-      ...NO_ROWS,
-      ...(await readWholeEntries(reading, entriesIn(coveredFrom, to))),
-      predictions: await readPredictions(predictionsFrom(coveredFrom)),
-      coveredFrom,
-      hasMore: coveredFrom > from && (!latest || Boolean(beyond)),
-    };
+  return {
+    ...NO_ROWS,
+    ...(await readWholeEntries(reading, entriesIn(coveredFrom, to))),
+    predictions: await readPredictions(predictionsFrom(coveredFrom)),
+    coveredFrom,
+    hasMore: coveredFrom > from && (!latest || Boolean(beyond)),
+  };
+}
+
+/** A page of `/entries`. */
+export function readRange(
+  store: Store,
+  request: RangeRowsRequest & {token?: string},
+): Promise<AnswerHead & RangeRows> {
+  return store.read(async db => {
+    const head = await readHead(db, store.now());
+    const reading = await readingAs(store, db, request.token);
+    return {...head, ...(await readRangeRows(reading, request))};
   });
 }

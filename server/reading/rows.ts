@@ -4,9 +4,11 @@ import type {Comment, Entry, Reaction} from '../../models/entry';
 import type {AnswerHead, Rows} from '../../models/pages';
 import type {Prediction} from '../../models/prediction';
 import type {Instant} from '../../models/time';
+import {userOfToken} from '../accounts/sessions';
 import {inChunks} from '../database/chunks';
 import {entryOfRow} from '../database/entries';
 import type {JsonRows} from '../database/engine';
+import type {Store} from '../database/store';
 import type {Db, Tables} from '../database/tables';
 import {readEntryRows, type ReadRow} from './entryRows';
 
@@ -22,6 +24,14 @@ export interface Reading {
   db: Db;
   jsonRows: JsonRows;
   userId: string | undefined;
+}
+
+export async function readingAs(
+  {jsonRows, now}: Store,
+  db: Db,
+  token: string | undefined,
+): Promise<Reading> {
+  return {db, jsonRows, userId: (await userOfToken(db, token, now()))?.id};
 }
 
 export const NO_ROWS: Rows = {

@@ -15,6 +15,7 @@ import {readRange} from '../reading/range';
 
 const MAX_PAGE_SIZE = 10_000;
 const MAX_GEYSER_IDS = 500;
+const MAX_DAYS = 366;
 
 const countSchema = z.coerce
   .number()
@@ -30,12 +31,18 @@ const geyserIdsSchema = z
   })
   .optional();
 
-const syncQuerySchema = z.object({
-  since: stampSchema.optional(),
-  held: heldSchema.optional(),
-  limit: countSchema,
-  format: formatSchema,
-});
+const syncQuerySchema = z
+  .object({
+    since: stampSchema.optional(),
+    held: heldSchema.optional(),
+    days: z.coerce.number().int().min(0).max(MAX_DAYS).optional(),
+    limit: countSchema,
+    format: formatSchema,
+  })
+  .refine(({since, days}) => since === undefined || days === undefined, {
+    path: ['days'],
+    error: 'It cannot go with "since"',
+  });
 
 const rangeQuerySchema = z
   .object({

@@ -42,6 +42,13 @@ export class Database {
   readonly write: Transact = work =>
     this.inOneTurn((_sql, transact) => transact(work));
 
+  /**
+   * For what the server can send again. The commit does not wait for the disk, so a flat battery may
+   * undo it, whole and only together with everything after it. The next `write` makes it last.
+   */
+  readonly writeDownloaded: Transact = work =>
+    this.inOneTurn(() => this.transact(work, 'NORMAL'));
+
   /** For several transactions, or statements outside of one, with nothing in between. */
   inOneTurn<Result>(
     work: (sql: Sql, transact: Transact) => Promise<Result>,
@@ -55,11 +62,15 @@ export class Database {
     return this.turns.runExclusive(() => this.driver.close());
   }
 
-  private readonly transact: Transact = async work => {
+  /** FULL, because "Saved" must outlast a flat battery. */
+  private readonly transact = async <Result>(
+    work: (tx: Transaction) => Promise<Result>,
+    synchronous: 'FULL' | 'NORMAL' = 'FULL',
+  ): Promise<Result> => {
     const tx = new Transaction(this.driver);
     let result;
     try {
-      await tx.exec('BEGIN IMMEDIATE');
+      await tx.exec(`PRAGMA synchronous = ${synchronous}; BEGIN IMMEDIATE`);
       result = await work(tx);
       await tx.exec('COMMIT');
     } catch (error) {

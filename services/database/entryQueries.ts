@@ -88,25 +88,19 @@ function toReport(row: ReportRow): Report {
   };
 }
 
-function selectRows<Row>(
-  sql: Sql,
-  columns: string,
-  source: string,
-  params: SqlValue[],
-): Promise<Row[]> {
-  return sql.list(
-    `SELECT '[' || group_concat(row) || ']'
-    FROM (SELECT json_array(${columns}) AS row FROM ${source})`,
-    ...params,
-  );
-}
+const jsonRows = (columns: string, source: string): string =>
+  `SELECT '[' || group_concat(row) || ']'
+  FROM (SELECT json_array(${columns}) AS row FROM ${source})`;
 
 async function selectEntries(
   sql: Sql,
   source: string,
   ...params: SqlValue[]
 ): Promise<ShownEntry[]> {
-  const rows = await selectRows<EntryRow>(sql, ENTRY_COLUMNS, source, params);
+  const rows = await sql.list<EntryRow>(
+    jsonRows(ENTRY_COLUMNS, source),
+    ...params,
+  );
   return rows.map(toEntry);
 }
 
@@ -167,20 +161,32 @@ export async function mirroredByAuthor(
   return found.flat();
 }
 
-/** The latest `limit` eruption reports that are not hidden. A negative limit is none. */
+export interface GeyserSpan {
+  geyserId: string;
+  span: Span;
+}
+
+const REPORTS_OF_EACH = `SELECT '[' || group_concat(ifnull((${jsonRows(
+  REPORT_COLUMNS,
+  `${BY_GEYSER} WHERE g.id = q.value ->> 0 AND e.time >= q.value ->> 1 AND e.time < q.value ->> 2
+    AND (e.traits & ${NOTE | HIDDEN}) = 0
+  ORDER BY e.time DESC, e.id DESC LIMIT ?`,
+)}), '[]') ORDER BY q.key) || ']' FROM json_each(?) q`;
+
+/** For each query, the latest `limit` eruption reports that are not hidden. A negative limit is none. */
 export async function mirroredReports(
   sql: Sql,
-  query: {geyserId: string; span: Span; limit: number},
-): Promise<Report[]> {
-  const rows = await selectRows<ReportRow>(
-    sql,
-    REPORT_COLUMNS,
-    `${BY_GEYSER} WHERE g.id = ? AND e.time >= ? AND e.time < ?
-      AND (e.traits & ${NOTE | HIDDEN}) = 0
-    ORDER BY e.time DESC, e.id DESC LIMIT ?`,
-    [query.geyserId, ...secondsOf(query.span), query.limit],
+  queries: readonly GeyserSpan[],
+  limit: number,
+): Promise<Report[][]> {
+  const lists = await sql.list<ReportRow[]>(
+    REPORTS_OF_EACH,
+    limit,
+    JSON.stringify(
+      queries.map(({geyserId, span}) => [geyserId, ...secondsOf(span)]),
+    ),
   );
-  return rows.map(toReport);
+  return lists.map(rows => rows.map(toReport));
 }
 
 export const mirroredGeyserIds = (sql: Sql, span: Span): Promise<string[]> =>

@@ -112,10 +112,8 @@ export async function migrate(
       // Only possible before the first table.
       await sql.exec('PRAGMA auto_vacuum = INCREMENTAL');
     }
-    // FULL, because "Saved" must outlast a flat battery.
     await sql.exec(
       `PRAGMA journal_mode = WAL;
-      PRAGMA synchronous = FULL;
       PRAGMA journal_size_limit = 1048576;
       PRAGMA temp_store = MEMORY;
       PRAGMA cache_size = -8000;`,

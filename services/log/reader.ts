@@ -10,6 +10,7 @@ import type {Session} from '../account/session';
 import type {Changes} from '../changes';
 import type {Database} from '../database/database';
 import {
+  type GeyserSpan,
   mirroredByAuthor,
   mirroredGeyserIds,
   mirroredIn,
@@ -21,7 +22,7 @@ import {Holdings} from '../database/holdings';
 import {readParkPredictions} from '../database/parkPredictions';
 import type {Sql} from '../database/sql';
 import {layOver, type Overlay, readOverlay} from './overlay';
-import {readEntryDetail, readReports, type ReportQuery} from './views';
+import {readEntryDetail, readReports} from './views';
 
 /** What screens read: the mirror, with the signed-in user's outbox laid over it. */
 export interface Reader {
@@ -39,8 +40,8 @@ export interface Reader {
   }): Promise<ShownEntry[]>;
   /** Newest first. */
   ownEntries(query: {limit: number; since?: Instant}): Promise<ShownEntry[]>;
-  /** Oldest first. Pending reports count. Hidden, failed and deleted ones do not. */
-  reports(query: ReportQuery): Promise<Report[]>;
+  /** Oldest first. Pending reports count. Hidden, failed and deleted ones do not. `limit` keeps the latest. */
+  reports(query: GeyserSpan & {limit?: number}): Promise<Report[]>;
   /** The geysers that may have reports in the span. All others have none. */
   reportedGeyserIds(span: Span): Promise<string[]>;
   /** For this geyser, or for all. An interval counts only inside one span. The last one may end at `FOREVER`. */
@@ -84,7 +85,10 @@ export function createReader(
     geysers: () => db.read(readGeysers),
     entry: id => db.read(sql => readEntryDetail(sql, session.user, id)),
     reports: query =>
-      withOverlay((sql, overlay) => readReports(sql, overlay, query)),
+      withOverlay(
+        async (sql, overlay) =>
+          (await readReports(sql, overlay, [query], query.limit))[0],
+      ),
     parkPredictions: span => db.read(sql => readParkPredictions(sql, span)),
 
     reportedGeyserIds: span =>

@@ -2,7 +2,6 @@ import type {User} from '../../models/account';
 import type {Comment} from '../../models/entry';
 import type {Eruption} from '../../models/eruption';
 import type {Report} from '../../models/report';
-import type {Span} from '../../models/time';
 import type {
   EntryDetail,
   QueuedWrite,
@@ -13,62 +12,69 @@ import {mergeReports} from '../../rules/eruptions';
 import {contains} from '../../rules/spans';
 import {byTime} from '../../rules/timeOrder';
 import {readComments} from '../database/comments';
-import {mirroredReports, mirroredWithIds} from '../database/entryQueries';
+import {
+  type GeyserSpan,
+  mirroredReports,
+  mirroredWithIds,
+} from '../database/entryQueries';
 import {readWritesOnEntry} from '../database/outbox';
 import {readReaction} from '../database/reactions';
 import type {Sql} from '../database/sql';
 import {layOver, type Overlay, readOverlay, syncStateOf} from './overlay';
 
-export interface ReportQuery {
-  geyserId: string;
-  span: Span;
-  /** Only the latest so many. */
-  limit?: number;
-}
-
-/** Oldest first. Pending reports count. Hidden, failed and deleted ones do not. */
+/** For each query, the latest `limit`, oldest first. Pending reports count. Hidden, failed and deleted ones do not. */
 export async function readReports(
   sql: Sql,
   overlay: Overlay,
-  {geyserId, span, limit}: ReportQuery,
-): Promise<Report[]> {
-  const mirrored = await mirroredReports(sql, {
-    geyserId,
-    span,
-    limit: limit === undefined ? -1 : limit + overlay.size,
-  });
-  return layOver(
-    mirrored,
-    overlay,
-    entry =>
-      entry.geyserId === geyserId &&
-      entry.kind === 'eruption' &&
-      entry.status !== 'hidden' &&
-      entry.syncState !== 'failed' &&
-      contains(span, entry.time),
-  ).slice(-(limit ?? Infinity));
+  queries: readonly GeyserSpan[],
+  limit?: number,
+): Promise<Report[][]> {
+  const mirrored = await mirroredReports(
+    sql,
+    queries,
+    limit === undefined ? -1 : limit + overlay.size,
+  );
+  return queries.map(({geyserId, span}, index) =>
+    layOver(
+      mirrored[index],
+      overlay,
+      entry =>
+        entry.geyserId === geyserId &&
+        entry.kind === 'eruption' &&
+        entry.status !== 'hidden' &&
+        entry.syncState !== 'failed' &&
+        contains(span, entry.time),
+    ).slice(-(limit ?? Infinity)),
+  );
+}
+
+interface History {
+  reports: Report[];
+  eruptions: Eruption[];
 }
 
 /**
- * The latest reports and their eruptions. Any number of reports can make one eruption,
- * so it reads further back until `isEnough`, or the span is used up.
+ * Each geyser's latest reports and their eruptions. Any number of reports can make one eruption,
+ * so it reads further back than `firstLimit` until `isEnough`, or the span is used up.
  */
 export async function readEruptionsUntil(
   sql: Sql,
   overlay: Overlay,
-  query: Required<ReportQuery>,
+  queries: readonly GeyserSpan[],
+  firstLimit: number,
   isEnough: (eruptions: Eruption[]) => boolean,
-): Promise<{reports: Report[]; eruptions: Eruption[]}> {
-  const reports = await readReports(sql, overlay, query);
-  const eruptions = mergeReports(reports);
-  return reports.length < query.limit || isEnough(eruptions)
-    ? {reports, eruptions}
-    : readEruptionsUntil(
-        sql,
-        overlay,
-        {...query, limit: query.limit * 4},
-        isEnough,
-      );
+): Promise<Map<string, History>> {
+  const histories = new Map<string, History>();
+  for (let open = queries, limit = firstLimit; open.length > 0; limit *= 4) {
+    const lists = await readReports(sql, overlay, open, limit);
+    open = open.filter(({geyserId}, index) => {
+      const reports = lists[index];
+      const eruptions = mergeReports(reports);
+      histories.set(geyserId, {reports, eruptions});
+      return reports.length === limit && !isEnough(eruptions);
+    });
+  }
+  return histories;
 }
 
 export interface EntryState {

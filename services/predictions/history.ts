@@ -6,7 +6,7 @@ import {
   intervalSeries,
   type Series,
 } from '../../rules/eruptionSeries';
-import {addDays, parkDayOf, startOfDay} from '../../rules/parkTime';
+import {startOfDaysAgo} from '../../rules/parkTime';
 import {HISTORY, historySpan} from '../../rules/predictions/forecast';
 import {contains, type Coverage, gapsIn} from '../../rules/spans';
 import type {Reader} from '../log/reader';
@@ -44,7 +44,7 @@ export async function readRange(
   reader: Reader,
   {geyserId, days, now}: {geyserId: string; days: number; now: Instant},
 ): Promise<RangeHistory> {
-  const from = startOfDay(addDays(parkDayOf(now), 1 - days));
+  const from = startOfDaysAgo(now, days - 1);
   const span = {from, to: historySpan(now).to};
   const held = await reader.heldSpans(geyserId);
   const eruptions = mergeReports([

@@ -6,7 +6,7 @@ import {mirroredWithIds} from '../database/entryQueries';
 import {readFavourites} from '../database/favourites';
 import {readAllWrites} from '../database/outbox';
 import type {Sql} from '../database/sql';
-import {type Overlay, readOverlay} from '../log/overlay';
+import {readOverlay} from '../log/overlay';
 import {readEruptionsUntil} from '../log/views';
 
 /** Every account's writes count, failed ones too. */
@@ -33,20 +33,27 @@ async function readUploadTimes(sql: Sql): Promise<Instant[][]> {
 
 async function readLastEruptionTimes(
   sql: Sql,
-  overlay: Overlay,
-  geyserId: string,
-): Promise<Instant[]> {
-  const {reports, eruptions} = await readEruptionsUntil(
+  user: User | null,
+): Promise<Protections['favourites']> {
+  const histories = await readEruptionsUntil(
     sql,
-    overlay,
-    {geyserId, span: ALL_TIME, limit: 4 * PROTECTED_ERUPTIONS},
+    await readOverlay(sql, user),
+    (await readFavourites(sql)).map(geyserId => ({geyserId, span: ALL_TIME})),
+    4 * PROTECTED_ERUPTIONS,
     // The earliest one read may lack some of its reports.
     found => found.length > PROTECTED_ERUPTIONS + 1,
   );
-  const ids = new Set(
-    eruptions.slice(-PROTECTED_ERUPTIONS).flatMap(({reportIds}) => reportIds),
-  );
-  return reports.filter(({id}) => ids.has(id)).map(({time}) => time);
+  const favourites = new Map<string, Instant[]>();
+  for (const [geyserId, {reports, eruptions}] of histories) {
+    const ids = new Set(
+      eruptions.slice(-PROTECTED_ERUPTIONS).flatMap(({reportIds}) => reportIds),
+    );
+    favourites.set(
+      geyserId,
+      reports.filter(({id}) => ids.has(id)).map(({time}) => time),
+    );
+  }
+  return favourites;
 }
 
 export async function readProtections(
@@ -54,13 +61,9 @@ export async function readProtections(
   user: User | null,
   now: Instant,
 ): Promise<Protections> {
-  const overlay = await readOverlay(sql, user);
-  const favourites = new Map<string, Instant[]>();
-  for (const geyserId of await readFavourites(sql)) {
-    favourites.set(
-      geyserId,
-      await readLastEruptionTimes(sql, overlay, geyserId),
-    );
-  }
-  return {now, favourites, uploads: await readUploadTimes(sql)};
+  return {
+    now,
+    favourites: await readLastEruptionTimes(sql, user),
+    uploads: await readUploadTimes(sql),
+  };
 }

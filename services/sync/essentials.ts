@@ -7,7 +7,7 @@ import {
   type Span,
   wholeSecond,
 } from '../../models/time';
-import {addDays, parkDayOf, startOfDay} from '../../rules/parkTime';
+import {startOfDaysAgo} from '../../rules/parkTime';
 import {gapsIn, joinSpans} from '../../rules/spans';
 import {readFact} from '../database/facts';
 import {readGeyserIds} from '../database/geysers';
@@ -17,15 +17,12 @@ import {readEruptionsUntil} from '../log/views';
 import type {SyncContext} from './context';
 import {downloadSpans, type RangeOptions} from './ranges';
 
-const RECENT_DAYS = 7;
+/** Before today, and whole park days, so that no day of the first download is partial. */
+export const RECENT_DAYS = 7;
 const BASIS_DAYS = 30;
 
 /** The standard prediction takes 10. The spare ones cover an eruption whose reports straddle the edge. */
 const ENOUGH_MAJORS = 12;
-
-/** Whole park days, so that no day of the first download is partial. */
-const daysBefore = (now: Instant, days: number): Instant =>
-  startOfDay(addDays(parkDayOf(now), -days));
 
 /**
  * After more than a week away, sync stops at where the phone left off, and the last days are
@@ -58,7 +55,7 @@ export async function downloadRecent(
   context: SyncContext,
   options: RangeOptions,
 ): Promise<void> {
-  const from = daysBefore(context.link.serverNow(), RECENT_DAYS);
+  const from = startOfDaysAgo(context.link.serverNow(), RECENT_DAYS);
   const held = (await context.db.read(Holdings.read)).of();
   await downloadSpans(context, gapsIn({from, to: FOREVER}, held), {}, options);
 }
@@ -66,44 +63,30 @@ export async function downloadRecent(
 const hasEnoughMajors = (eruptions: Eruption[]): boolean =>
   eruptions.filter(({type}) => type === 'major').length >= ENOUGH_MAJORS;
 
-async function canPredictDespite(
-  sql: Sql,
-  geyserId: string,
-  missing: Span[],
-): Promise<boolean> {
-  const lastGap = missing.at(-1);
-  if (!lastGap) {
-    return true;
-  }
-  const span = {from: lastGap.to, to: FOREVER};
-  const {eruptions} = await readEruptionsUntil(
-    sql,
-    new Map(),
-    {geyserId, span, limit: 2 * ENOUGH_MAJORS},
-    hasEnoughMajors,
-  );
-  return hasEnoughMajors(eruptions);
-}
-
 async function findShortHistories(
   sql: Sql,
   basis: Span,
 ): Promise<{gaps: Span[]; filter: GeyserFilter}> {
   const holdings = await Holdings.read(sql);
-  const only: string[] = [];
-  const except: string[] = [];
-  const gaps: Span[] = [];
-  for (const geyserId of await readGeyserIds(sql)) {
-    const missing = gapsIn(basis, holdings.of(geyserId));
-    if (!(await canPredictDespite(sql, geyserId, missing))) {
-      only.push(geyserId);
-      gaps.push(...missing);
-    } else {
-      except.push(geyserId);
-    }
-  }
+  const geyserIds = await readGeyserIds(sql);
+  const gapsOf = (geyserId: string) => gapsIn(basis, holdings.of(geyserId));
+  const sinceLastGap = geyserIds.flatMap(geyserId => {
+    const gap = gapsOf(geyserId).at(-1);
+    return gap ? {geyserId, span: {from: gap.to, to: FOREVER}} : [];
+  });
+  const histories = await readEruptionsUntil(
+    sql,
+    new Map(),
+    sinceLastGap,
+    2 * ENOUGH_MAJORS,
+    hasEnoughMajors,
+  );
+  const only = [...histories].flatMap(([geyserId, {eruptions}]) =>
+    hasEnoughMajors(eruptions) ? [] : geyserId,
+  );
+  const except = geyserIds.filter(id => !only.includes(id));
   return {
-    gaps: joinSpans(gaps),
+    gaps: joinSpans(only.flatMap(gapsOf)),
     filter: only.length < except.length ? {only} : {except},
   };
 }
@@ -114,7 +97,7 @@ export async function downloadSlowGeysers(
   options: RangeOptions,
 ): Promise<void> {
   const now = context.link.serverNow();
-  const basis = {from: daysBefore(now, BASIS_DAYS), to: FOREVER};
+  const basis = {from: startOfDaysAgo(now, BASIS_DAYS), to: FOREVER};
   const {gaps, filter} = await context.db.read(sql =>
     findShortHistories(sql, basis),
   );

@@ -24,6 +24,16 @@ import {removeOrphanReactions, storeReactions} from '../database/reactions';
 import {removeSalvage} from '../database/salvage';
 import type {Transaction} from '../database/sql';
 
+async function applyGeysers(
+  tx: Transaction,
+  {geysers}: PackedRows,
+): Promise<void> {
+  if (geysers.length > 0) {
+    await storeGeysers(tx, geysers);
+    tx.touch(geysers.map(({id}) => id));
+  }
+}
+
 async function storeChangedEntries(
   tx: Transaction,
   {entries, comments, reactions, deleted}: PackedRows,
@@ -64,10 +74,7 @@ export async function applyChanges(
   rows: PackedRows,
   source: 'sync' | 'upload',
 ): Promise<void> {
-  if (rows.geysers.length > 0) {
-    await storeGeysers(tx, rows.geysers);
-    tx.touch(rows.geysers.map(({id}) => id));
-  }
+  await applyGeysers(tx, rows);
   await storeChangedEntries(tx, rows, source === 'upload');
   if (rows.predictions.length > 0) {
     await storeParkPredictions(tx, rows.predictions);
@@ -87,6 +94,7 @@ export async function applyRange(
   rows: PackedRows,
   now: Instant,
 ): Promise<void> {
+  await applyGeysers(tx, rows);
   const geyserIds =
     only ?? (await readGeyserIds(tx)).filter(id => !except?.includes(id));
   await removeSpan(tx, span, geyserIds);

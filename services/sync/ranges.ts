@@ -9,7 +9,7 @@ import {admitAnswer} from './epoch';
 import {applyRange} from './mirror';
 
 /** A cut wastes less of a small page. A large one is quicker to store, and follows a page that came quickly. */
-const SMALL_PAGE = 4000;
+export const SMALL_PAGE = 4000;
 const LARGE_PAGE = 10_000;
 const QUICKLY = 2 * SECOND;
 
@@ -72,7 +72,7 @@ async function downloadForOneTurn(
       to > range.from && !link.isWanted
         ? requestPage(context, {...range, to}, size, signal)
         : null;
-    await db.write(async tx => {
+    await db.writeDownloaded(async tx => {
       await admitAnswer(tx, page);
       await applyRange(tx, covered, page, link.serverNow());
     });

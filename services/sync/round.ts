@@ -49,14 +49,14 @@ export async function syncRound(
   step('upload');
   const uploadTrouble = await upload(context);
 
-  step('changes');
+  const recent = step('recent');
   await closeLongAbsence(context, now());
   let hasMore = await pullPage(context);
-  await downloadRecent(context, step('recent'));
+  await downloadRecent(context, recent);
   while (hasMore) {
     hasMore = await pullPage(context);
   }
-  await context.db.write(async tx => {
+  await context.db.writeDownloaded(async tx => {
     const serverTime = context.link.serverNow();
     await writeFact(tx, 'lastSync', {phoneTime: now(), serverTime});
     tx.touch();

@@ -1,7 +1,7 @@
 import type {Site} from '../../models/pages';
 import type {Instant} from '../../models/time';
 
-export type SyncStep = 'upload' | 'changes' | 'recent' | 'history';
+export type SyncStep = 'upload' | 'recent' | 'history';
 
 /** `unreachable` includes a portal page that answers in the server's place. */
 export type SyncTrouble = 'unreachable' | 'server' | 'storage';

@@ -1,6 +1,7 @@
 import {packedSyncPageSchema} from '../../../models/pages';
 import {STARTER_CATALOGUE} from '../../../models/starterCatalogue';
-import {DAY, FOREVER, HOUR, toIso} from '../../../models/time';
+import {DAY, FOREVER, HOUR, SECOND, toIso} from '../../../models/time';
+import {startOfDaysAgo} from '../../../rules/parkTime';
 import {saveGeysers} from '../../../server/database/geysers';
 import {addCredit} from '../../../server/database/site';
 import {idsOf, NOW, type Site} from '../site';
@@ -26,6 +27,35 @@ export function syncTests(site: Site) {
       serverTime: NOW,
       site: {demo: false, credits: ['An open archive']},
     });
+  });
+
+  test('with days, it starts with the newest page of those park days too', async () => {
+    const from = startOfDaysAgo(NOW, 2);
+    const [, first, second, third] = await site.seedEntries(
+      [from - SECOND, from, NOW - DAY, NOW - HOUR].map(time => ({time})),
+    );
+    await site.seedPredictions([
+      {centre: NOW - 2 * HOUR},
+      {centre: NOW + HOUR},
+    ]);
+
+    const whole = await site.visitor.sync({days: 2});
+    expect(idsOf(whole.entries)).toEqual(idsOf([first, second, third]));
+    expect(whole).toMatchObject({coveredFrom: toIso(from), hasMore: false});
+    expect(whole.geysers).toHaveLength(STARTER_CATALOGUE.length);
+
+    const cut = await site.visitor.sync({days: 2, limit: 1});
+    expect(idsOf(cut.entries)).toEqual([third.id]);
+    expect(cut).toMatchObject({coveredFrom: toIso(third.time), hasMore: false});
+    expect(cut.predictions).toEqual(whole.predictions);
+    expect(cut.predictions).toHaveLength(2);
+
+    for (const query of [{days: 367}, {days: 2, since: whole.cursor}]) {
+      expect(await site.request('GET', '/sync', {query})).toMatchObject({
+        status: 422,
+        body: {error: {field: 'days'}},
+      });
+    }
   });
 
   test('nothing new is under 1 KB, and a cursor from the future is put right', async () => {

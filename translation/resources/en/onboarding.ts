@@ -24,8 +24,7 @@ export const onboarding = {
   download: {
     title: 'Downloading',
     step: 'Step {{step}} of {{steps}}',
-    changes: 'All geysers and park predictions',
-    recent: 'The last 7 days',
+    recent: 'All geysers, park predictions and the last 7 days',
     history: 'Earlier eruptions of the slower geysers',
     background: 'Continue while it downloads',
     failed: 'The download did not finish',
