@@ -1,7 +1,8 @@
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
+import type {ParkMonth} from '../../models/time';
 import {parkDayOf} from '../../rules/parkTime';
 import type {MonthUsage} from '../../services/storage/usage';
 import {sizes, space, themedStyles} from '../../stylesheets';
@@ -18,11 +19,11 @@ interface MonthRowProps {
   usage: MonthUsage;
   /** The size that fills the bar. */
   largestBytes: number;
-  onComplete(): void;
-  onDelete(): void;
+  onComplete(month: ParkMonth): void;
+  onDelete(month: ParkMonth): void;
 }
 
-export function MonthRow({
+export const MonthRow = memo(function MonthRow({
   usage: {month, sizeBytes, entryCount, coverage, downloadedAt, keptFor},
   largestBytes,
   onComplete,
@@ -74,7 +75,7 @@ export function MonthRow({
           <IconButton
             icon="cloud-download-outline"
             label={t('dataManager.completeMonth', {month: name})}
-            onPress={onComplete}
+            onPress={() => onComplete(month)}
           />
         )}
         {keptFor.length === 0 && (
@@ -82,13 +83,13 @@ export function MonthRow({
             icon="delete-outline"
             tone="danger"
             label={t('dataManager.deleteMonth', {month: name})}
-            onPress={onDelete}
+            onPress={() => onDelete(month)}
           />
         )}
       </View>
     </Row>
   );
-}
+});
 
 const useStyles = themedStyles(colors => ({
   row: {gap: space.sm, paddingRight: space.xs, paddingVertical: 0},

@@ -1,4 +1,10 @@
-import {type ReactElement, useState} from 'react';
+import {
+  type ReactElement,
+  useCallback,
+  useDeferredValue,
+  useMemo,
+  useState,
+} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -41,36 +47,53 @@ export function DataManagerScreen(): ReactElement {
   );
   const [dialog, setDialog] = useState<OpenDialog | null>(null);
   const closeDialog = (): void => setDialog(null);
-  const usage = query.data;
+  // A year of rows is drawn in slices, so that the screen stays responsive.
+  const usage = useDeferredValue(query.data);
   const months = usage?.months ?? [];
   const largestBytes = Math.max(0, ...months.map(({sizeBytes}) => sizeBytes));
 
-  const header = (
-    <>
-      <SyncRow />
-      <UploadsRow />
-      <SectionHeader title={t('dataManager.storage')}>
-        {usage && (
-          <Text variant="figure" testID="storage-total">
-            {formatSize(usage.totalBytes)}
-          </Text>
-        )}
-      </SectionHeader>
-      <View style={styles.actions}>
-        <Button
-          label={t('dataManager.download.action')}
-          onPress={() => setDialog({name: 'download'})}
-          style={styles.action}
-        />
-        <Button
-          kind="dangerOutline"
-          label={t('dataManager.deletion.action')}
-          disabled={months.length === 0}
-          onPress={() => setDialog({name: 'older'})}
-          style={styles.action}
-        />
-      </View>
-    </>
+  const completeMonth = useCallback(
+    (month: ParkMonth) => void downloads.download(spanOfMonth(month)),
+    [downloads],
+  );
+  const askToDelete = useCallback(
+    (month: ParkMonth) => setDialog({name: 'month', month}),
+    [],
+  );
+
+  const footer = useMemo(
+    () => usage && <StorageFooter usage={usage} />,
+    [usage],
+  );
+  const header = useMemo(
+    () => (
+      <>
+        <SyncRow />
+        <UploadsRow />
+        <SectionHeader title={t('dataManager.storage')}>
+          {usage && (
+            <Text variant="figure" testID="storage-total">
+              {formatSize(usage.totalBytes)}
+            </Text>
+          )}
+        </SectionHeader>
+        <View style={styles.actions}>
+          <Button
+            label={t('dataManager.download.action')}
+            onPress={() => setDialog({name: 'download'})}
+            style={styles.action}
+          />
+          <Button
+            kind="dangerOutline"
+            label={t('dataManager.deletion.action')}
+            disabled={!usage?.months.length}
+            onPress={() => setDialog({name: 'older'})}
+            style={styles.action}
+          />
+        </View>
+      </>
+    ),
+    [t, usage],
   );
 
   return (
@@ -81,7 +104,8 @@ export function DataManagerScreen(): ReactElement {
         keyExtractor={({month}) => month}
         contentContainerStyle={{paddingBottom: bottom}}
         ListHeaderComponent={header}
-        ListFooterComponent={usage && <StorageFooter usage={usage} />}
+        ListFooterComponent={footer}
+        maxToRenderPerBatch={3}
         ListEmptyComponent={
           usage ? (
             <EmptyState
@@ -97,8 +121,8 @@ export function DataManagerScreen(): ReactElement {
           <MonthRow
             usage={item}
             largestBytes={largestBytes}
-            onComplete={() => void downloads.download(spanOfMonth(item.month))}
-            onDelete={() => setDialog({name: 'month', month: item.month})}
+            onComplete={completeMonth}
+            onDelete={askToDelete}
           />
         )}
       />

@@ -60,6 +60,8 @@ export function SourceList({
         ) : null
       }
       stickySectionHeadersEnabled
+      initialNumToRender={6}
+      maxToRenderPerBatch={4}
       windowSize={5}
       ListHeaderComponent={<View>{header}</View>}
       ListFooterComponent={<>{children}</>}
