@@ -48,6 +48,7 @@ export const writeSchema = z.discriminatedUnion('op', [
   z.object({op: z.literal('feedback'), body: feedbackSchema}),
 ]);
 export type Write = z.output<typeof writeSchema>;
+export type Creation = Extract<Write, {op: 'create'}>;
 
 export function entryIdOf(write: Write): string | null {
   if (write.op === 'feedback') {

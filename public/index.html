@@ -44,6 +44,15 @@
       #root {
         display: flex;
       }
+      /* The navigators take covered screens out of the layout. This hides them as fully, and keeps it. */
+      @supports (content-visibility: hidden) {
+        [aria-hidden='true'][style*='display: none'] {
+          display: flex !important;
+          content-visibility: hidden;
+          opacity: 0;
+          pointer-events: none;
+        }
+      }
       @media (prefers-color-scheme: dark) {
         body {
           background: #090909;

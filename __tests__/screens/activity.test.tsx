@@ -1,4 +1,5 @@
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
+import DatePicker from 'react-native-date-picker';
 import {State} from 'react-native-gesture-handler';
 import {
   fireGestureHandler,
@@ -11,8 +12,10 @@ import {NOON, worldForEachTest} from '../support/world';
 
 const current = worldForEachTest();
 
-const press = async (name: string | RegExp, role = 'button') =>
-  fireEvent.press(await screen.findByRole(role, {name}));
+async function press(name: string | RegExp, role = 'button') {
+  const control = await screen.findByRole(role, {name});
+  await act(async () => fireEvent.press(control));
+}
 const rows = () => screen.queryAllByTestId(/^entry-/);
 
 it('counts eruptions in the Summary, and keeps every report in the Timeline', async () => {
@@ -36,7 +39,8 @@ it('counts eruptions in the Summary, and keeps every report in the Timeline', as
 it('marks an entry pending, and then failed when the server refuses it', async () => {
   const {world, phone} = current;
   phone.device.online.set(false);
-  await renderApp(phone.app, {name: 'Activity', params: {day: '2026-07-15'}});
+  await renderApp(phone.app);
+  await press('Timeline', 'radio');
   await act(() => phone.log());
   await waitFor(() => expect(rows()[0]).toHaveTextContent(/Pending/));
   expect(screen.getByLabelText('Uploads: 1 pending')).toBeOnTheScreen();
@@ -66,7 +70,8 @@ it('opens the popup on a long press, and the entry from it', async () => {
   const {phone} = current;
   await phone.log({time: NOON - 95 * MINUTE});
   const id = await phone.log({durationSec: 125});
-  await renderApp(phone.app, {name: 'Activity', params: {day: '2026-07-15'}});
+  await renderApp(phone.app);
+  await press('Timeline', 'radio');
   await screen.findByTestId(`entry-${id}`);
 
   act(() =>
@@ -88,7 +93,15 @@ it('says that a day is partly held, until it is downloaded', async () => {
     from: NOON - 60 * DAY,
     to: NOON - 59 * DAY,
   });
-  await renderApp(phone.app, {name: 'Activity', params: {day: '2026-05-16'}});
+  await renderApp(phone.app);
+  await press('Timeline', 'radio');
+  await press(/Today, /);
+  fireEvent(
+    screen.UNSAFE_getByType(DatePicker),
+    'dateChange',
+    new Date('2026-05-16T00:00Z'),
+  );
+  await press('OK');
   expect(await screen.findByText(/^Partly downloaded/)).toBeOnTheScreen();
   expect(rows()).toHaveLength(1);
 

@@ -18,7 +18,7 @@ import Geolocation from 'react-native-geolocation-service';
 import {position} from '../../components/logEntry/position';
 import type {User} from '../../models/account';
 import {STARTER_CATALOGUE} from '../../models/starterCatalogue';
-import {MINUTE, SECOND} from '../../models/time';
+import {DAY, MINUTE, SECOND} from '../../models/time';
 import {typeInto} from '../support/gestures';
 import {renderApp} from '../support/renderApp';
 import {fillDisk} from '../support/sqliteFaults';
@@ -341,4 +341,31 @@ describe('saving', () => {
       {seq, error: null, write: {body: {id, text: 'Mended'}}},
     ]);
   });
+});
+
+test('a saved entry shows in Activity before its day is read again, from any tab', async () => {
+  await renderApp(phone.app);
+  await screen.findByTestId('summary-old-faithful');
+  await tap('Geysers');
+  await press(await screen.findByTestId('geyser-beehive'));
+  await tap('Log an eruption');
+  await typeInto('Note text', 'A rainbow');
+
+  const {reader} = phone.app;
+  const {entriesIn} = reader;
+  let release = () => {};
+  const released = new Promise<void>(resolve => (release = resolve));
+  const reads = jest
+    .spyOn(reader, 'entriesIn')
+    .mockImplementation(async span => {
+      await (span.to - span.from > DAY && released);
+      return entriesIn(span);
+    });
+  await tap('Save');
+  const row = /Beehive.*A rainbow.*Pending/;
+  expect(await screen.findByTestId(/^entry-/)).toHaveTextContent(row);
+
+  await act(async () => release());
+  const [read] = await reads.mock.results.at(-1)!.value;
+  expect(screen.getByTestId(`entry-${read.id}`)).toHaveTextContent(row);
 });

@@ -250,3 +250,20 @@ test('what is gone cannot be opened', async () => {
     expect(await logging().open(request)).toBeUndefined();
   }
 });
+
+test('a save tells of the entry exactly as the log then shows it', async () => {
+  const told = jest.fn();
+  logging().onSaved(told);
+  const id = logging().begin('daisy');
+  logging().change(id, {text: '  Tall  ', durationSec: '95'});
+  await logging().save(id);
+  const shown = async () => (await phone.app.reader.entry(id))!.entry;
+  expect(told.mock.calls).toEqual([[await shown()]]);
+
+  await phone.sync();
+  await logging().open({entryId: id});
+  logging().change(id, {text: 'Very tall'});
+  await logging().save(id);
+  expect(told).toHaveBeenLastCalledWith(await shown());
+  expect(await shown()).toMatchObject({text: 'Very tall', durationSec: 95});
+});

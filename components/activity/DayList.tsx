@@ -74,13 +74,7 @@ export function DayList({
   // The list would replace several screenfuls at once, so other rows begin with the first of them alone.
   const showing = `${shownDay} ${view} ${order}`;
   const [settledOn, setSettledOn] = useState(showing);
-  const {isFetching} = query;
-  useEffect(() => {
-    // Rows below the fold would hold up the read that brings a saved entry.
-    if (!isFetching) {
-      startTransition(() => setSettledOn(showing));
-    }
-  }, [isFetching, showing]);
+  useEffect(() => startTransition(() => setSettledOn(showing)), [showing]);
   const isSettled = settledOn === showing;
   const rows = isSettled ? allRows : allRows.slice(0, FIRST_ROWS);
 

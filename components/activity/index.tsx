@@ -1,18 +1,28 @@
-import {type ReactElement, useLayoutEffect, useState} from 'react';
+import {useQueryClient} from '@tanstack/react-query';
+import {
+  type ReactElement,
+  useEffect,
+  useLayoutEffect,
+  useMemo,
+  useState,
+} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 
+import {parkDayOf} from '../../rules/parkTime';
 import {space} from '../../stylesheets';
 import {IconButton} from '../common/Button';
 import {DayBar, useDayChoice} from '../common/DayBar';
 import {Screen} from '../common/Page';
 import {Segmented} from '../common/Segmented';
+import {useServices} from '../common/useServices';
 import type {TabProps} from '../navigation/routes';
 import {ActivityDock} from '../stopwatch/ActivityDock';
 import {DayList} from './DayList';
 import {Notices} from './Notices';
 import {PeekHost} from './PeekHost';
 import {type DayView, type Order, OTHER_ORDER} from './rows';
+import {showSavedEntry} from './useDayLog';
 import type {Saved} from './useScrollToSaved';
 
 const SORT_ICONS = {
@@ -26,25 +36,52 @@ const DOCK = <ActivityDock />;
 
 export function ActivityScreen({
   navigation,
-  route: {params},
 }: TabProps<'Activity'>): ReactElement {
   const {t} = useTranslation();
+  const {logging} = useServices();
+  const queries = useQueryClient();
   const choice = useDayChoice();
   const [view, setView] = useState<DayView>('summary');
   const [newestFirst, setNewestFirst] = useState(true);
   const [saved, setSaved] = useState<Saved | null>(null);
   const order: Order = newestFirst ? 'newest' : OTHER_ORDER[view];
 
-  const [followed, setFollowed] = useState<typeof params>(undefined);
-  if (params !== followed) {
-    setFollowed(params);
-    if (params?.day) {
-      choice.choose(params.day);
-      setView('timeline');
-      setNewestFirst(true);
-      setSaved({entryId: params.savedEntryId});
-    }
-  }
+  const {choose} = choice;
+  useEffect(
+    () =>
+      logging.onSaved(entry => {
+        showSavedEntry(queries, entry);
+        choose(parkDayOf(entry.time));
+        setView('timeline');
+        setNewestFirst(true);
+        setSaved({entryId: entry.id});
+        // Jumping to the present tab would render all the navigators again.
+        const {routes, index} = navigation.getState();
+        if (routes[index].name !== 'Activity') {
+          navigation.jumpTo('Activity');
+        }
+      }),
+    [logging, queries, choose, navigation],
+  );
+
+  const header = useMemo(
+    () => (
+      <>
+        <DayBar {...choice} />
+        <Segmented
+          label={t('activity.view')}
+          options={[
+            {value: 'summary', label: t('activity.summary')},
+            {value: 'timeline', label: t('activity.timeline')},
+          ]}
+          value={view}
+          onChange={(chosen: DayView) => setView(chosen)}
+          style={styles.views}
+        />
+      </>
+    ),
+    [choice, view, t],
+  );
 
   useLayoutEffect(() => {
     navigation.setOptions({
@@ -66,22 +103,7 @@ export function ActivityScreen({
         <DayList
           day={choice.day}
           today={choice.today}
-          {...{view, order, saved}}
-          header={
-            <>
-              <DayBar {...choice} />
-              <Segmented
-                label={t('activity.view')}
-                options={[
-                  {value: 'summary', label: t('activity.summary')},
-                  {value: 'timeline', label: t('activity.timeline')},
-                ]}
-                value={view}
-                onChange={(chosen: DayView) => setView(chosen)}
-                style={styles.views}
-              />
-            </>
-          }
+          {...{view, order, saved, header}}
         />
       </PeekHost>
       {DOCK}

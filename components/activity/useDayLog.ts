@@ -7,10 +7,10 @@ import {
   REPORT_REACH,
   summariseDay,
 } from '../../rules/daySummary';
-import {spanOfDay} from '../../rules/parkTime';
+import {parkDayOf, spanOfDay} from '../../rules/parkTime';
 import {contains, type Coverage} from '../../rules/spans';
+import {byTime} from '../../rules/timeOrder';
 import {useLocalQuery} from '../common/useLocalQuery';
-import {useAppNavigation} from '../navigation/useAppNavigation';
 
 export interface DayLog {
   day: ParkDay;
@@ -18,25 +18,45 @@ export interface DayLog {
   /** Oldest first. */
   entries: ShownEntry[];
   geysers: GeyserDay[];
+  /** `entries`, and those within `REPORT_REACH` of the day. */
+  around: ShownEntry[];
 }
 
 const keyOf = (day: ParkDay) => ['dayLog', day];
 
-/** Resolves when any read of the day that is under way has ended. */
-export async function whenDayIsRead(
-  client: QueryClient,
+function dayLogOf(
   day: ParkDay,
-): Promise<void> {
-  const query = client.getQueryCache().find({queryKey: keyOf(day)});
-  await query?.promise?.catch(() => undefined);
+  around: ShownEntry[],
+  coverage: Coverage,
+): DayLog {
+  const span = spanOfDay(day);
+  return {
+    day,
+    coverage,
+    around,
+    entries: around.filter(({time}) => contains(span, time)),
+    geysers: summariseDay(around, span),
+  };
 }
 
-export function useDayLog(day: ParkDay): UseQueryResult<DayLog> {
-  const navigation = useAppNavigation();
-  // A save leads straight here, so the day is read while the form is still closing.
-  const isUnderForm = (): boolean =>
-    navigation.getParent()?.getState().routes.at(-1)?.name === 'LogEntry';
-  return useLocalQuery(
+/** Puts a committed entry into its day at once. The day is still read again when it comes into view. */
+export function showSavedEntry(client: QueryClient, entry: ShownEntry): void {
+  const queryKey = keyOf(parkDayOf(entry.time));
+  client.setQueryData<DayLog>(
+    queryKey,
+    log =>
+      log &&
+      dayLogOf(
+        log.day,
+        [...log.around.filter(({id}) => id !== entry.id), entry].sort(byTime),
+        log.coverage,
+      ),
+  );
+  void client.invalidateQueries({queryKey});
+}
+
+export const useDayLog = (day: ParkDay): UseQueryResult<DayLog> =>
+  useLocalQuery(
     keyOf(day),
     async ({reader}) => {
       const span = spanOfDay(day);
@@ -47,13 +67,7 @@ export function useDayLog(day: ParkDay): UseQueryResult<DayLog> {
         }),
         reader.coverage(span),
       ]);
-      return {
-        day,
-        coverage,
-        entries: around.filter(({time}) => contains(span, time)),
-        geysers: summariseDay(around, span),
-      };
+      return dayLogOf(day, around, coverage);
     },
-    {keepPrevious: true, urgentWhile: isUnderForm},
+    {keepPrevious: true},
   );
-}

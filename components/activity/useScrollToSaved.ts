@@ -5,7 +5,7 @@ import {type DayRow, keyOfRow} from './rows';
 
 /** A new object for each save, so that the list scrolls again when one entry is saved twice. */
 export interface Saved {
-  entryId: string | undefined;
+  entryId: string;
 }
 
 const ROWS_IN_VIEW = 2;

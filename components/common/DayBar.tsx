@@ -1,4 +1,4 @@
-import {type ReactElement, useState} from 'react';
+import {type ReactElement, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
@@ -25,11 +25,14 @@ export interface DayChoice {
 export function useDayChoice(): DayChoice {
   const today = useToday();
   const [otherDay, setOtherDay] = useState<ParkDay | null>(null);
-  return {
-    day: otherDay ?? today,
-    today,
-    choose: day => setOtherDay(day === today ? null : day),
-  };
+  return useMemo(
+    () => ({
+      day: otherDay ?? today,
+      today,
+      choose: day => setOtherDay(day === today ? null : day),
+    }),
+    [otherDay, today],
+  );
 }
 
 interface DayBarProps extends DayChoice {

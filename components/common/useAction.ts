@@ -31,6 +31,7 @@ const isAbout = (problem: AnyProblem, field: string): boolean =>
 export function useAction<Args extends unknown[]>(
   perform: (...args: Args) => Promise<unknown>,
   fields?: readonly string[],
+  busyAfterMs = 0,
 ): Action<Args> {
   const running = useRef(false);
   const [busy, setBusy] = useState(false);
@@ -41,7 +42,8 @@ export function useAction<Args extends unknown[]>(
       return;
     }
     running.current = true;
-    setBusy(true);
+    setBusy(busyAfterMs === 0);
+    const spinner = setTimeout(() => setBusy(true), busyAfterMs);
     setProblems(NONE);
     try {
       await perform(...args);
@@ -53,6 +55,7 @@ export function useAction<Args extends unknown[]>(
       }
     } finally {
       running.current = false;
+      clearTimeout(spinner);
       setBusy(false);
     }
   }
@@ -63,9 +66,12 @@ export function useAction<Args extends unknown[]>(
       errorFor: (field: string) =>
         wordsOf(problems.filter(problem => problem.field === field)),
       clear: (field?: string) =>
-        setProblems(shown =>
-          field ? shown.filter(problem => !isAbout(problem, field)) : NONE,
-        ),
+        setProblems(shown => {
+          const left = shown.filter(
+            problem => field && !isAbout(problem, field),
+          );
+          return left.length > 0 ? left : NONE;
+        }),
     }),
     [problems],
   );

@@ -42,12 +42,7 @@ export function refreshOnChanges(
       geyserIds.includes(meta.geyserId);
     // A read that is under way may have missed the commit.
     void client.cancelQueries({predicate});
-    // The database answers in the order that it is asked.
-    for (const urgent of [true, false]) {
-      void client.invalidateQueries({
-        predicate: query => !!query.meta?.urgent === urgent && predicate(query),
-      });
-    }
+    void client.invalidateQueries({predicate});
   });
 }
 
@@ -58,15 +53,13 @@ interface LocalQueryOptions {
   keepPrevious?: boolean;
   /** Keeps the result that it has, and catches up afterwards. */
   paused?: boolean;
-  /** For a read that a user waits on. It goes before all others, and while this holds even when hidden. */
-  urgentWhile?: () => boolean;
 }
 
 /** Reads from the phone's database, and again after each change. Hidden screens catch up when shown. */
 export function useLocalQuery<Data>(
   key: QueryKey,
   read: (services: Services) => Promise<Data>,
-  {geyserId, keepPrevious, paused, urgentWhile}: LocalQueryOptions = {},
+  {geyserId, keepPrevious, paused}: LocalQueryOptions = {},
 ): UseQueryResult<Data> {
   const services = useServices();
   const client = useQueryClient();
@@ -90,10 +83,8 @@ export function useLocalQuery<Data>(
   return useQuery({
     queryKey: key,
     queryFn: () => read(services),
-    enabled: ({state}) =>
-      !(paused && state.data !== undefined) &&
-      (isFocused() || !!urgentWhile?.()),
-    meta: {geyserId, urgent: !!urgentWhile},
+    enabled: ({state}) => !(paused && state.data !== undefined) && isFocused(),
+    meta: {geyserId},
     placeholderData: keepPrevious ? keepPreviousData : undefined,
   });
 }

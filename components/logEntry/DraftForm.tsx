@@ -1,13 +1,10 @@
-import {useQueryClient} from '@tanstack/react-query';
 import {memo, type ReactElement, useLayoutEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useStore} from 'zustand';
 
 import type {Draft} from '../../models/draft';
 import type {ShownEntry} from '../../models/views';
-import {holdsWork, timeOf} from '../../rules/drafts';
-import {parkDayOf} from '../../rules/parkTime';
-import {whenDayIsRead} from '../activity/useDayLog';
+import {holdsWork} from '../../rules/drafts';
 import {Banner} from '../common/Banner';
 import {IconButton} from '../common/Button';
 import {ConfirmDialog} from '../common/Dialog';
@@ -36,6 +33,9 @@ const FIELDS = [
   'attachments',
 ];
 
+/** Most saves end sooner, and drawing a spinner would only hold them up. */
+const SPINNER_AFTER_MS = 200;
+
 interface DraftFormProps {
   draft: Draft;
   choices: Choices;
@@ -51,7 +51,6 @@ export const DraftForm = memo(function DraftForm({
   const {t} = useTranslation();
   const {account, logging} = useServices();
   const navigation = useAppNavigation();
-  const queries = useQueryClient();
   const now = useNow();
   const geyserName = useGeyserName();
   const isVisitor = useStore(account.session, ({user}) => user === null);
@@ -76,29 +75,27 @@ export const DraftForm = memo(function DraftForm({
     });
   }, [navigation, canDiscard, discardLabel]);
 
-  const save = useAction(async (allowRepeat: boolean) => {
-    const outcome = await logging.save(draft.id, {allowRepeat});
-    if (outcome.is === 'repeat') {
-      setRepeated(outcome.of);
-    } else if (outcome.is === 'clashed') {
-      flashError(t('logging.save.clashed'));
-      navigation.replace('Queue');
-    } else if (outcome.is === 'saved') {
-      const day = parkDayOf(timeOf(outcome.draft));
-      // Changing screens first would hold up each step of that read, and draw the list twice.
-      await whenDayIsRead(queries, day);
-      flashSuccess(t('logging.save.done'));
-      if (draft.purpose.is === 'mend') {
-        navigation.goBack();
-      } else {
-        const params = {
-          day,
-          savedEntryId: draft.id,
-        };
-        navigation.popTo('Home', {screen: 'Activity', params});
+  const save = useAction(
+    async (allowRepeat: boolean) => {
+      const outcome = await logging.save(draft.id, {allowRepeat});
+      if (outcome.is === 'repeat') {
+        setRepeated(outcome.of);
+      } else if (outcome.is === 'clashed') {
+        flashError(t('logging.save.clashed'));
+        navigation.replace('Queue');
+      } else if (outcome.is === 'saved') {
+        flashSuccess(t('logging.save.done'));
+        if (draft.purpose.is === 'mend') {
+          navigation.goBack();
+        } else {
+          // Activity has heard of the save, and has come to the front of the tabs.
+          navigation.popTo('Home');
+        }
       }
-    }
-  }, FIELDS);
+    },
+    FIELDS,
+    SPINNER_AFTER_MS,
+  );
 
   return (
     <FormPage

@@ -32,10 +32,8 @@ export function useSuggestions(geysers: readonly Geyser[]): SteadySuggestions {
   const {settings} = useServices();
   const now = useNow();
   const {fix, failure, isLocating} = useStore(position);
-  const lastEntryGeyserId = useStore(
-    settings.store,
-    state => state.lastEntryGeyserId,
-  );
+  // As it was when the form opened: only this form's own save changes it.
+  const [{lastEntryGeyserId}] = useState(settings.store.getState);
   const latest = useMemo(
     () => suggestGeysers(geysers, {fix, lastEntryGeyserId, now}),
     [geysers, fix, lastEntryGeyserId, now],

@@ -26,6 +26,9 @@ const OPTIONS: BottomTabNavigationOptions = {
   header: ({options}) => <TabHeader right={options.headerRight} />,
 };
 
+// It listens for saved entries.
+const ALWAYS_MOUNTED: BottomTabNavigationOptions = {lazy: false};
+
 const renderTabBar = (props: BottomTabBarProps): ReactElement => (
   <TabBar {...props} />
 );
@@ -33,7 +36,11 @@ const renderTabBar = (props: BottomTabBarProps): ReactElement => (
 export function HomeTabs(): ReactElement {
   return (
     <Tabs.Navigator screenOptions={OPTIONS} tabBar={renderTabBar}>
-      <Tabs.Screen name="Activity" component={ActivityScreen} />
+      <Tabs.Screen
+        name="Activity"
+        component={ActivityScreen}
+        options={ALWAYS_MOUNTED}
+      />
       <Tabs.Screen name="ForYou" component={ForYouScreen} />
       <Tabs.Screen name="Geysers" component={GeysersScreen} />
       <Tabs.Screen name="Predictions" component={PredictionsScreen} />

@@ -5,11 +5,8 @@ import type {
 } from '@react-navigation/native';
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 
-import type {ParkDay} from '../../models/time';
-
 export type TabRoutes = {
-  /** `savedEntryId` shows the Timeline at that entry. */
-  Activity: {day?: ParkDay; savedEntryId?: string} | undefined;
+  Activity: undefined;
   ForYou: undefined;
   Geysers: undefined;
   Predictions: undefined;

@@ -1,4 +1,4 @@
-import {type ReactElement, useState} from 'react';
+import {memo, type ReactElement, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, useWindowDimensions, View} from 'react-native';
 import {useStore} from 'zustand';
@@ -25,9 +25,41 @@ function unfinished(drafts: readonly Draft[]): Draft[] {
   ];
 }
 
+const BeginButtons = memo(function BeginButtons() {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const {logging} = useServices();
+  const navigation = useAppNavigation();
+
+  function capture(): void {
+    // The second tap of a double tap comes when Activity has already lost the focus.
+    if (navigation.isFocused()) {
+      navigation.navigate('LogEntry', {stopwatchId: logging.capture()});
+    }
+  }
+
+  return (
+    <View style={styles.buttons}>
+      <Button
+        kind="secondary"
+        label={t('logging.dock.logEntry')}
+        onPress={() => navigation.navigate('LogEntry')}
+        style={styles.side}
+      />
+      <Button
+        large
+        icon="timer-outline"
+        label={t('logging.dock.eruptingNow')}
+        accessibilityHint={t('logging.dock.eruptingNowHint')}
+        onPress={capture}
+        style={styles.main}
+      />
+    </View>
+  );
+});
+
 /** The foot of Activity: what is being timed or written, and the buttons that begin an entry. */
 export function ActivityDock(): ReactElement {
-  const {t} = useTranslation();
   const styles = useStyles();
   const {account, logging} = useServices();
   const navigation = useAppNavigation();
@@ -36,13 +68,6 @@ export function ActivityDock(): ReactElement {
   const [discarding, setDiscarding] = useState<Draft | null>(null);
   // An eruption gives no warning, so an observer's position is found before it is needed.
   useLocating(useStore(account.session, ({user}) => user !== null));
-
-  function capture(): void {
-    // The second tap of a double tap comes when Activity has already lost the focus.
-    if (navigation.isFocused()) {
-      navigation.navigate('LogEntry', {stopwatchId: logging.capture()});
-    }
-  }
 
   // Half a row shows that there are more, and the day's list keeps most of the screen.
   const rowsInView = height < 700 ? 2.4 : 3.4;
@@ -66,22 +91,7 @@ export function ActivityDock(): ReactElement {
           </ScrollView>
         </>
       )}
-      <View style={styles.buttons}>
-        <Button
-          kind="secondary"
-          label={t('logging.dock.logEntry')}
-          onPress={() => navigation.navigate('LogEntry')}
-          style={styles.side}
-        />
-        <Button
-          large
-          icon="timer-outline"
-          label={t('logging.dock.eruptingNow')}
-          accessibilityHint={t('logging.dock.eruptingNowHint')}
-          onPress={capture}
-          style={styles.main}
-        />
-      </View>
+      <BeginButtons />
       {discarding && (
         <DiscardDialog
           draft={discarding}

@@ -16,3 +16,6 @@ export const idList = (ids: readonly string[]): string =>
 
 export const ID_LIST = '(SELECT unhex(value) FROM json_each(?))';
 export const TEXT_LIST = '(SELECT value FROM json_each(?))';
+
+/** Ends a list's query. No row at all takes expo-sqlite one trip to its thread, and an empty list three. */
+export const IF_ANY = 'HAVING count(*) > 0';

@@ -11,7 +11,7 @@ import {DAY, FOREVER, type Instant, SECOND, type Span} from '../../models/time';
 import type {ShownEntry} from '../../models/views';
 import type {SqlValue} from '../ports';
 import {authorIdFromHex, authorKeyOf} from './authors';
-import {ID_LIST, idList, secondsOf, toSeconds} from './columns';
+import {ID_LIST, idList, IF_ANY, secondsOf, toSeconds} from './columns';
 import type {Sql} from './sql';
 
 type ReportRow = [
@@ -90,7 +90,7 @@ function toReport(row: ReportRow): Report {
 
 const jsonRows = (columns: string, source: string): string =>
   `SELECT '[' || group_concat(row) || ']'
-  FROM (SELECT json_array(${columns}) AS row FROM ${source})`;
+  FROM (SELECT json_array(${columns}) AS row FROM ${source}) ${IF_ANY}`;
 
 async function selectEntries(
   sql: Sql,

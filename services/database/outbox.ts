@@ -2,7 +2,7 @@ import type {ApiError} from '../../models/problem';
 import type {QueuedWrite} from '../../models/views';
 import {entryIdOf, type Write} from '../../models/writes';
 import type {SqlValue} from '../ports';
-import {TEXT_LIST} from './columns';
+import {IF_ANY, TEXT_LIST} from './columns';
 import type {Sql} from './sql';
 
 function selectWrites(
@@ -14,7 +14,7 @@ function selectWrites(
     `SELECT json_group_array(json_object(
       'seq', seq, 'key', key, 'userId', user_id, 'write', json(write),
       'savedAt', saved_at, 'attempts', attempts, 'error', json(error)) ORDER BY seq)
-    FROM outbox WHERE ${condition}`,
+    FROM outbox WHERE ${condition} ${IF_ANY}`,
     ...params,
   );
 }

@@ -11,11 +11,12 @@ export interface ActionParts extends Pick<Ports, 'now' | 'newId'> {
 }
 
 /** Runs a user's action in one transaction, and starts a sync once it is committed. */
-export async function act<Who extends User | null>(
+export async function act<Who extends User | null, Result>(
   {db, now, newId, syncSoon}: ActionParts,
   user: Who,
-  work: (action: Action<Who>) => Promise<void>,
-): Promise<void> {
-  await db.write(tx => work({tx, user, now: now(), newId}));
+  work: (action: Action<Who>) => Promise<Result>,
+): Promise<Result> {
+  const result = await db.write(tx => work({tx, user, now: now(), newId}));
   syncSoon();
+  return result;
 }

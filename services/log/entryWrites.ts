@@ -3,7 +3,7 @@ import type {EntryFields} from '../../models/entry';
 import type {Problem} from '../../models/problem';
 import {type Instant, wholeSecond} from '../../models/time';
 import type {QueuedWrite, ShownEntry} from '../../models/views';
-import type {Write} from '../../models/writes';
+import type {Creation, Write} from '../../models/writes';
 import {
   checkEntryEdit,
   checkNewEntry,
@@ -47,7 +47,7 @@ export function creationOf(
   fields: EntryFields,
   madeAt: Instant,
   now: Instant,
-): Write {
+): Creation {
   // What the user mends after the queue's age limit counts as made today.
   const createdAt = wholeSecond(madeAt < now - LIMITS.queueAge ? now : madeAt);
   refuseIfAny(checkNewEntry(fields, createdAt, now));

@@ -19,6 +19,7 @@ import {
   queueDelete,
   queueEdit,
 } from './entryWrites';
+import {pendingEntryOf} from './overlay';
 import type {Reader} from './reader';
 import {readEntryDetail, readEntryState} from './views';
 
@@ -27,7 +28,8 @@ import {readEntryDetail, readEntryState} from './views';
  * `Refusal` having stored nothing. A form makes its `id` when it opens, so that saving twice saves once.
  */
 export interface Journal {
-  logEntry(id: string, fields: EntryFields): Promise<void>;
+  /** Returns the entry as the log now shows it. */
+  logEntry(id: string, fields: EntryFields): Promise<ShownEntry | null>;
   /** `seen` is the entry as the form first showed it. */
   editEntry(seen: ShownEntry, fields: EntryFields): Promise<void>;
   deleteEntry(id: string): Promise<void>;
@@ -51,7 +53,7 @@ async function requireEntry(
 
 export function createJournal(parts: ActionParts, reader: Reader): Journal {
   const {session} = parts;
-  const asUser = async (work: (action: Action) => Promise<void>) =>
+  const asUser = async <Result>(work: (action: Action) => Promise<Result>) =>
     act(parts, session.requireUser(), work);
 
   return {
@@ -62,11 +64,12 @@ export function createJournal(parts: ActionParts, reader: Reader): Journal {
         if (shown) {
           // The form came back after it was saved. Anything typed since then is an edit.
           await queueEdit(action, shown, fields);
-        } else if (writes.length === 0) {
-          await enqueue(action, creationOf(id, fields, now, now));
-        } else {
-          throw refusalOf({code: 'entry_deleted'});
+          return (await readEntryState(tx, user, id)).shown;
         }
+        refuseIfAny(writes.length > 0 ? [{code: 'entry_deleted'}] : []);
+        const creation = creationOf(id, fields, now, now);
+        await enqueue(action, creation);
+        return pendingEntryOf(creation, user, now);
       }),
 
     editEntry: (seen, fields) =>

@@ -1,7 +1,7 @@
 import type {User} from '../../models/account';
-import {wholeSecond} from '../../models/time';
+import {type Instant, wholeSecond} from '../../models/time';
 import type {QueuedWrite, ShownEntry, SyncState} from '../../models/views';
-import {entryIdOf} from '../../models/writes';
+import {type Creation, entryIdOf} from '../../models/writes';
 import {firstVersion} from '../../rules/firstVersion';
 import {byTime} from '../../rules/timeOrder';
 import {tidyEntry} from '../../rules/validation';
@@ -16,6 +16,19 @@ export type Overlay = Map<string, ShownEntry | null>;
 export const syncStateOf = (item: QueuedWrite): SyncState =>
   item.error ? 'failed' : 'pending';
 
+/** How a new entry shows while the server lacks it. */
+export function pendingEntryOf(
+  {body}: Creation,
+  user: User,
+  savedAt: Instant,
+): ShownEntry {
+  return {
+    ...firstVersion(body, user, body.createdAt ?? wholeSecond(savedAt)),
+    serverId: null,
+    syncState: 'pending',
+  };
+}
+
 async function applyWrite(
   sql: Sql,
   user: User,
@@ -24,10 +37,8 @@ async function applyWrite(
 ): Promise<ShownEntry | null> {
   const {write} = item;
   if (write.op === 'create' && !(entry && item.error)) {
-    const createdAt = write.body.createdAt ?? wholeSecond(item.savedAt);
     return {
-      ...firstVersion(write.body, user, createdAt),
-      serverId: null,
+      ...pendingEntryOf(write, user, item.savedAt),
       // The server's row is there when the upload landed and its answer did not.
       ...entry,
       ...tidyEntry(write.body),

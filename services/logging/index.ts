@@ -1,4 +1,4 @@
-import type {StoreApi} from 'zustand/vanilla';
+import {createStore, type StoreApi} from 'zustand/vanilla';
 
 import type {Draft, EntryForm, Stopwatch} from '../../models/draft';
 import type {Instant} from '../../models/time';
@@ -30,7 +30,7 @@ export interface DraftRequest {
 }
 
 export type SaveOutcome =
-  | {is: 'saved' | 'clashed'; draft: Draft}
+  | {is: 'saved' | 'clashed'}
   | {is: 'repeat'; of: ShownEntry}
   /** It had already been saved or discarded. */
   | {is: 'gone'};
@@ -38,6 +38,8 @@ export type SaveOutcome =
 /** Stopwatches and half-filled forms, up to the moment that they become entries. */
 export interface Logging {
   store: StoreApi<DraftsState>;
+  /** Tells of each entry that a form has saved, as the log now shows it. */
+  onSaved(listener: (entry: ShownEntry) => void): () => void;
   /** Begins an entry at this instant, with a running stopwatch. Returns the draft's id. */
   capture(): string;
   /** Begins a blank entry. Returns the draft's id. */
@@ -75,6 +77,7 @@ export async function loadLogging(parts: Parts): Promise<Logging> {
     isSettled: draft => isSettled(parts, draft),
   });
   await shelf.load();
+  const lastSaved = createStore(() => ({entry: null as ShownEntry | null}));
 
   const blankDraft = (geyserId?: string): Draft =>
     untouchedDraft(newId(), blankForm(now(), geyserId));
@@ -110,6 +113,8 @@ export async function loadLogging(parts: Parts): Promise<Logging> {
 
   return {
     store: shelf.store,
+    onSaved: listener =>
+      lastSaved.subscribe(({entry}) => entry && listener(entry)),
     written: () => shelf.written(),
     capture: () =>
       shelved({...blankDraft(), stopwatch: started(null, now())}).id,
@@ -147,15 +152,16 @@ export async function loadLogging(parts: Parts): Promise<Logging> {
       if (repeat) {
         return {is: 'repeat', of: repeat};
       }
-      const is = await commitDraft(parts, draft);
+      const {is, entry} = await commitDraft(parts, draft);
       shelf.remove(id);
+      lastSaved.setState({entry});
       if (draft.purpose.is === 'new') {
         // The entry is safe. Failing to store this would cost only a suggestion after a restart.
         settings
           .update({lastEntryGeyserId: draft.form.geyserId})
           .catch(() => undefined);
       }
-      return {is, draft};
+      return {is};
     },
   };
 }

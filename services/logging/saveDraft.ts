@@ -33,32 +33,40 @@ export async function findRepeat(
       );
 }
 
-async function entryReads(
+/** The entry, if it now reads as these fields. */
+async function entryReading(
   reader: Reader,
   id: string,
   fields: EntryFields,
-): Promise<boolean> {
+): Promise<ShownEntry | null> {
   const detail = await reader.entry(id);
-  return detail !== null && sameContent(detail.entry, fields);
+  return detail && sameContent(detail.entry, fields) ? detail.entry : null;
 }
 
-/** `clashed`: the entry changed elsewhere meanwhile, so the edit waits among the failed uploads. */
+interface Committed {
+  /** `clashed`: the entry changed elsewhere meanwhile, so the edit waits among the failed uploads. */
+  is: 'saved' | 'clashed';
+  /** As the log now shows it. A mended write has none, since it returns to Uploads. */
+  entry: ShownEntry | null;
+}
+
 export async function commitDraft(
   {journal, queue, reader}: LogParts,
   draft: Draft,
-): Promise<'saved' | 'clashed'> {
+): Promise<Committed> {
   const {id, purpose} = draft;
   const fields = fieldsOf(draft);
   switch (purpose.is) {
     case 'new':
-      await journal.logEntry(id, fields);
-      return 'saved';
+      return {is: 'saved', entry: await journal.logEntry(id, fields)};
     case 'mend':
       await queue.reviseEntry(purpose.seq, fields);
-      return 'saved';
-    case 'edit':
+      return {is: 'saved', entry: null};
+    case 'edit': {
       await journal.editEntry(purpose.seen, fields);
-      return (await entryReads(reader, id, fields)) ? 'saved' : 'clashed';
+      const entry = await entryReading(reader, id, fields);
+      return {is: entry ? 'saved' : 'clashed', entry};
+    }
   }
 }
 
@@ -72,6 +80,6 @@ export async function isSettled(
     case 'mend':
       return (await queue.list()).every(({key}) => key !== draft.id);
     case 'edit':
-      return entryReads(reader, draft.id, fieldsOf(draft));
+      return (await entryReading(reader, draft.id, fieldsOf(draft))) !== null;
   }
 }

@@ -2,6 +2,11 @@
 
 require('react-native-gesture-handler/jestSetup');
 
+// An animation that outlived its test would start timers in the next one.
+Object.defineProperty(require('react-native').Platform, 'isDisableAnimations', {
+  value: true,
+});
+
 jest.mock('@notifee/react-native', () =>
   require('@notifee/react-native/jest-mock'),
 );
