@@ -1,5 +1,5 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
-import {PermissionsAndroid, Platform} from 'react-native';
+import {BackHandler, PermissionsAndroid, Platform} from 'react-native';
 import Geolocation from 'react-native-geolocation-service';
 
 import {renderApp} from '../support/renderApp';
@@ -58,4 +58,20 @@ it('names a portal page as the obstacle, and goes on after another try', async (
 
   await press('Try again');
   expect(await screen.findByText('Use your location?')).toBeOnTheScreen();
+});
+
+it('returns to the welcome on Android’s back button', async () => {
+  const listen = jest.spyOn(BackHandler, 'addEventListener');
+  const phone = await current.world.phone({synced: false});
+  await renderApp(phone.app, {name: 'Onboarding'});
+  listen.mockClear();
+  await press('Skip for now');
+  expect(await screen.findByText('Use your location?')).toBeOnTheScreen();
+
+  const isAndroid = Platform.OS === 'android';
+  const handlers = listen.mock.calls.map(([, handler]) => handler);
+  act(() => expect(handlers.some(handle => handle())).toBe(isAndroid));
+  expect(screen.queryAllByText('Made for no signal')).toHaveLength(
+    Number(isAndroid),
+  );
 });

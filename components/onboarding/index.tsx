@@ -1,5 +1,6 @@
-import {type ReactElement, useState} from 'react';
+import {type ReactElement, useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {BackHandler, Platform} from 'react-native';
 
 import type {Settings} from '../../models/settings';
 import {flashError} from '../common/flash';
@@ -14,6 +15,17 @@ export function OnboardingScreen(): ReactElement {
   const {t} = useTranslation();
   const {settings} = useServices();
   const [step, setStep] = useState<Step>('welcome');
+
+  useEffect(() => {
+    if (Platform.OS !== 'android' || step === 'welcome') {
+      return undefined;
+    }
+    const back = BackHandler.addEventListener('hardwareBackPress', () => {
+      setStep('welcome');
+      return true;
+    });
+    return () => back.remove();
+  }, [step]);
 
   function save(patch: Partial<Settings>): void {
     settings
