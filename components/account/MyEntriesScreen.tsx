@@ -8,6 +8,7 @@ import {isPhoneOnParkTime} from '../../rules/parkTime';
 import {space} from '../../stylesheets';
 import {Banner} from '../common/Banner';
 import {EmptyState, Loading, QueryFallback} from '../common/EmptyState';
+import {joinParts} from '../common/joinParts';
 import {Screen} from '../common/Page';
 import {Text} from '../common/Text';
 import {useGeyserName} from '../common/useGeysers';
@@ -54,7 +55,7 @@ export function MyEntriesScreen({
     const total = t('account.entries.total', {count: entries.length});
     return (
       <Text variant="detail" centred style={styles.total}>
-        {isPhoneOnParkTime(now) ? total : `${total} · ${t('common.parkTime')}`}
+        {joinParts(total, !isPhoneOnParkTime(now) && t('common.parkTime'))}
       </Text>
     );
   }

@@ -14,6 +14,7 @@ import {FlatList, RefreshControl, StyleSheet} from 'react-native';
 import type {ParkDay} from '../../models/time';
 import {space, useTheme} from '../../stylesheets';
 import {QueryFallback} from '../common/EmptyState';
+import {joinParts} from '../common/joinParts';
 import {Text} from '../common/Text';
 import {useGeyserName, useGeysers} from '../common/useGeysers';
 import {useSyncNow} from '../common/useSyncNow';
@@ -140,16 +141,16 @@ export function DayList({
       ListFooterComponent={
         log && isSettled && rows.length > 0 ? (
           <Text variant="detail" centred style={styles.totals}>
-            {t('activity.eruptions', {
-              count: log.geysers.reduce(
-                (sum, {eruptionCount}) => sum + eruptionCount,
-                0,
-              ),
-            })}
-            {' · '}
-            {t('activity.geysers', {count: log.geysers.length})}
-            {' · '}
-            {t('activity.entries', {count: log.entries.length})}
+            {joinParts(
+              t('activity.eruptions', {
+                count: log.geysers.reduce(
+                  (sum, {eruptionCount}) => sum + eruptionCount,
+                  0,
+                ),
+              }),
+              t('activity.geysers', {count: log.geysers.length}),
+              t('activity.entries', {count: log.entries.length}),
+            )}
           </Text>
         ) : null
       }

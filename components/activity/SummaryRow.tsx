@@ -8,6 +8,7 @@ import type {GeyserDay} from '../../rules/daySummary';
 import {mergeReports, withIntervals} from '../../rules/eruptions';
 import {parkClockOf, parkDayOf, spanOfDay} from '../../rules/parkTime';
 import {formatDay} from '../common/formatTime';
+import {joinParts} from '../common/joinParts';
 import {SyncMark} from '../common/Mark';
 import {Text} from '../common/Text';
 import {useLocalQuery} from '../common/useLocalQuery';
@@ -67,12 +68,12 @@ export const SummaryRow = memo(function SummaryRow({
   const {geyserId, eruptionCount, noteCount, pendingCount} = summary;
   const recent = useRecentEruptions(geyserId, day);
   const last = summary.lastEruption ?? recent?.last;
-  const counts = [
+  const counts = joinParts(
     t(isToday ? 'activity.eruptionsToday' : 'activity.eruptions', {
       count: eruptionCount,
     }),
     noteCount > 0 && t('activity.notes', {count: noteCount}),
-  ];
+  );
   return (
     <PeekRow
       testID={`summary-${geyserId}`}
@@ -88,7 +89,7 @@ export const SummaryRow = memo(function SummaryRow({
               ? t('activity.noEruption')
               : ' '}
         </Text>
-        <Text variant="detail">{counts.filter(Boolean).join(' · ')}</Text>
+        <Text variant="detail">{counts}</Text>
         {pendingCount > 0 && <SyncMark state="pending" />}
       </View>
       <NextEruption geyserId={geyserId} day={day} />

@@ -7,6 +7,7 @@ import {parkClockOf} from '../../rules/parkTime';
 import {space, themedStyles} from '../../stylesheets';
 import {formatDuration} from '../common/formatTime';
 import {Icon, type IconName} from '../common/Icon';
+import {joinParts} from '../common/joinParts';
 import {SyncMark} from '../common/Mark';
 import {Text, type Tone} from '../common/Text';
 import {observerOf, typeOf} from '../entryDetail/entryWords';
@@ -48,11 +49,11 @@ export const TimelineRow = memo(function TimelineRow({
   const styles = useStyles();
   const navigation = useAppNavigation();
   const {id, durationSec, uncertaintyMin, confirmCount, attachments} = entry;
-  const facts = [
+  const facts = joinParts(
     typeOf(entry),
     durationSec && formatDuration(durationSec),
     observerOf(entry),
-  ];
+  );
   return (
     <PeekRow
       testID={`entry-${id}`}
@@ -79,7 +80,7 @@ export const TimelineRow = memo(function TimelineRow({
           {name}
         </Text>
         <Text variant="detail" numberOfLines={2}>
-          {facts.filter(Boolean).join(' · ')}
+          {facts}
         </Text>
         {entry.text ? (
           <Text variant="detail" tone="text" numberOfLines={2}>

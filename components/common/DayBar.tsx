@@ -9,6 +9,7 @@ import {Button, IconButton} from './Button';
 import {DateTimeDialog} from './DateTimeDialog';
 import {formatDay, nameDay} from './formatTime';
 import {Icon} from './Icon';
+import {joinParts} from './joinParts';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
 import {useToday} from './useNow';
@@ -68,9 +69,10 @@ export function DayBar({
           <Icon name="menu-down" tone="accent" size={24} />
         </View>
         <Text variant="detail">
-          {isPhoneOnParkTime(startOfDay(day))
-            ? date
-            : `${date} · ${t('common.parkTime')}`}
+          {joinParts(
+            date,
+            !isPhoneOnParkTime(startOfDay(day)) && t('common.parkTime'),
+          )}
         </Text>
       </Touchable>
       {day !== today && (

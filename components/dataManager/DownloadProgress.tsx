@@ -8,6 +8,7 @@ import {space, themedStyles} from '../../stylesheets';
 import {Button} from '../common/Button';
 import {flashSuccess} from '../common/flash';
 import {formatDay} from '../common/formatTime';
+import {joinParts} from '../common/joinParts';
 import {ProgressBar} from '../common/ProgressBar';
 import {Text} from '../common/Text';
 import {useGeyserName} from '../common/useGeysers';
@@ -54,7 +55,7 @@ export function DownloadProgress(): ReactElement | null {
             })}
       </Text>
       <Text variant="detail">
-        {request.geyserId ? `${nameOf(request.geyserId)} · ${range}` : range}
+        {joinParts(request.geyserId && nameOf(request.geyserId), range)}
       </Text>
       <ProgressBar
         label={t('common.download.running')}

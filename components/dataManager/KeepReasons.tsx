@@ -4,6 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import type {KeepReason} from '../../rules/storage';
 import {space} from '../../stylesheets';
 import {Icon} from '../common/Icon';
+import {joinParts} from '../common/joinParts';
 import {Text} from '../common/Text';
 import {useGeyserName} from '../common/useGeysers';
 import {keepReasonWords} from './storageWords';
@@ -17,7 +18,7 @@ export function KeepReasons({reasons}: {reasons: KeepReason[]}): ReactElement {
         <Icon name="lock-outline" tone="quiet" size={16} />
       </View>
       <Text variant="detail" style={styles.fill}>
-        {reasons.map(reason => keepReasonWords(reason, nameOf)).join(' · ')}
+        {joinParts(...reasons.map(reason => keepReasonWords(reason, nameOf)))}
       </Text>
     </View>
   );

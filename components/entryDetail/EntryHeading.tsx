@@ -7,6 +7,7 @@ import {parkClockOf, parkDayOf} from '../../rules/parkTime';
 import {sizes, space, themedStyles} from '../../stylesheets';
 import {formatDay} from '../common/formatTime';
 import {Icon} from '../common/Icon';
+import {joinParts} from '../common/joinParts';
 import {Text} from '../common/Text';
 import {Touchable} from '../common/Touchable';
 import {useGeyserName} from '../common/useGeysers';
@@ -36,7 +37,7 @@ export function EntryHeading({entry}: {entry: Entry}): ReactElement {
           <Text variant="figure" style={styles.clock}>
             {parkClockOf(entry.time)}
           </Text>
-          <Text tone="quiet">{timeCaptionsOf(entry).join(' · ')}</Text>
+          <Text tone="quiet">{joinParts(...timeCaptionsOf(entry))}</Text>
         </View>
       </View>
       <View

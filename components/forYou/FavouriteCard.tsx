@@ -4,6 +4,7 @@ import {StyleSheet, View} from 'react-native';
 
 import {space} from '../../stylesheets';
 import {formatMoment} from '../common/formatTime';
+import {joinParts} from '../common/joinParts';
 import {Row} from '../common/Row';
 import {Text} from '../common/Text';
 import {useLocalQuery} from '../common/useLocalQuery';
@@ -11,7 +12,6 @@ import {useNow} from '../common/useNow';
 import {LastEruption} from '../geyserDetail/LastEruption';
 import {useAppNavigation} from '../navigation/useAppNavigation';
 import {NextEruption} from '../predictions/NextEruption';
-import {joinParts} from '../predictions/words';
 
 /** Enough to find one that is neither hidden nor failed. */
 const NOTES_TO_READ = 10;

@@ -9,9 +9,10 @@ import {space, themedStyles} from '../../stylesheets';
 import {IconButton} from '../common/Button';
 import {formatMoment} from '../common/formatTime';
 import {Icon, type IconName} from '../common/Icon';
+import {joinParts} from '../common/joinParts';
 import {Text, type Tone} from '../common/Text';
 import {useNow} from '../common/useNow';
-import {joinParts, lengthWords} from '../predictions/words';
+import {lengthWords} from '../predictions/words';
 import {ChartDrawing} from './ChartDrawing';
 import {CHART, type ChartLayout, layOutChart, nearestSpot} from './chartLayout';
 

@@ -5,10 +5,10 @@ import {View} from 'react-native';
 
 import type {SpacedEruption} from '../../models/eruption';
 import {formatFromNow, formatMoment} from '../common/formatTime';
+import {joinParts} from '../common/joinParts';
 import {Text} from '../common/Text';
 import {useLocalQuery} from '../common/useLocalQuery';
 import {useNow} from '../common/useNow';
-import {joinParts} from '../predictions/words';
 
 const LATEST_COUNT = 20;
 

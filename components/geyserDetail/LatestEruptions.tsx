@@ -8,11 +8,12 @@ import {space} from '../../stylesheets';
 import {CountPill} from '../common/CountPill';
 import {QueryFallback} from '../common/EmptyState';
 import {formatDuration, formatMoment} from '../common/formatTime';
+import {joinParts} from '../common/joinParts';
 import {Row, SectionHeader} from '../common/Row';
 import {Text} from '../common/Text';
 import {useNow} from '../common/useNow';
 import {useAppNavigation} from '../navigation/useAppNavigation';
-import {joinParts, lengthWords} from '../predictions/words';
+import {lengthWords} from '../predictions/words';
 import {useLatestEruptions} from './LastEruption';
 
 interface EruptionRowProps {

@@ -8,12 +8,13 @@ import {IconButton} from '../common/Button';
 import {EmptyState, Loading} from '../common/EmptyState';
 import {Field} from '../common/Field';
 import {FoldingHeader} from '../common/FoldingHeader';
+import {joinParts} from '../common/joinParts';
 import {Screen} from '../common/Page';
 import {Text} from '../common/Text';
 import {useGeysers} from '../common/useGeysers';
 import {useNow} from '../common/useNow';
 import {useForecasts} from '../predictions/useForecasts';
-import {joinParts, seenFrom} from '../predictions/words';
+import {seenFrom} from '../predictions/words';
 import {GeyserRow} from './GeyserRow';
 
 const MAX_QUERY_LENGTH = 80;

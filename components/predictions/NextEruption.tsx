@@ -9,10 +9,11 @@ import {currentPark} from '../../rules/predictions/board';
 import {isLive, liveAdjusted} from '../../rules/predictions/outlook';
 import {mayBeOutdated} from '../../rules/predictions/park';
 import {formatFromNow} from '../common/formatTime';
+import {joinParts} from '../common/joinParts';
 import {Text} from '../common/Text';
 import {useNow} from '../common/useNow';
 import {useOutlook} from './useForecasts';
-import {joinParts, otherDayName, reasonWords, seenFrom} from './words';
+import {otherDayName, reasonWords, seenFrom} from './words';
 
 interface FiguresProps {
   outlook: Outlook;

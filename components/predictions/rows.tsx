@@ -11,13 +11,13 @@ import type {
 import type {Prediction} from '../../models/prediction';
 import {missOf} from '../../rules/predictions/outcomes';
 import {mayBeOutdated} from '../../rules/predictions/park';
+import {joinParts} from '../common/joinParts';
 import {Mark} from '../common/Mark';
 import {Row} from '../common/Row';
 import {Text} from '../common/Text';
 import {useLocalQuery} from '../common/useLocalQuery';
 import {EstimateRow, type RowFrame} from './EstimateRow';
 import {
-  joinParts,
   lengthWords,
   onDayOf,
   reasonWords,

@@ -12,10 +12,7 @@ import {
   formatMoment,
   nameDay,
 } from '../common/formatTime';
-
-/** Parts of one line of details. */
-export const joinParts = (...parts: (string | false | null)[]): string =>
-  parts.filter(Boolean).join(' · ');
+import {joinParts} from '../common/joinParts';
 
 export type WriteMoment = (time: Instant) => string;
 

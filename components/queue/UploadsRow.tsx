@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 
+import {joinParts} from '../common/joinParts';
 import {LinkRow} from '../common/Row';
 import {useLocalQuery} from '../common/useLocalQuery';
 import {useAppNavigation} from '../navigation/useAppNavigation';
@@ -10,14 +11,14 @@ export function UploadsRow(): ReactElement {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const {data} = useLocalQuery(['uploadCounts'], ({queue}) => queue.counts());
-  const counts = [
+  const counts = joinParts(
     data?.pending && t('queue.waiting', {count: data.pending}),
     data?.failed && t('queue.failed', {count: data.failed}),
-  ].filter(Boolean);
+  );
   return (
     <LinkRow
       title={t('queue.title')}
-      detail={data && (counts.join(' · ') || t('queue.nothingWaiting'))}
+      detail={data && (counts || t('queue.nothingWaiting'))}
       icon={data?.failed ? 'cloud-alert-outline' : 'cloud-upload-outline'}
       tone={data?.failed ? 'danger' : undefined}
       onPress={() => navigation.navigate('Queue')}

@@ -7,6 +7,7 @@ import {entryIdOf, type Write} from '../../models/writes';
 import {textOf} from '../../rules/recovery';
 import {formatDuration, formatMoment} from '../common/formatTime';
 import type {IconName} from '../common/Icon';
+import {joinParts} from '../common/joinParts';
 
 const ICONS = {
   eruption: 'fountain',
@@ -29,15 +30,13 @@ export interface WriteWords {
 
 /** "14:05 · Major · 2 min 5 s" or "Jun 14 09:30 · Note". */
 export function describeEntry(entry: EntryFields, now: Instant): string {
-  return [
+  return joinParts(
     formatMoment(entry.time, now),
     entry.type
       ? t(`common.eruptionType.${entry.type}`)
       : t(`common.kind.${entry.kind}`),
     entry.durationSec && formatDuration(entry.durationSec),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  );
 }
 
 const whatOf = (write: Write): keyof typeof ICONS =>
@@ -63,7 +62,7 @@ export function describeWrite(
   const label = t(`queue.what.${what}`);
   return {
     icon: ICONS[what],
-    title: entry ? `${label} · ${nameOf(entry.geyserId)}` : label,
+    title: joinParts(label, entry && nameOf(entry.geyserId)),
     about: entry && describeEntry(entry, now),
     text: textOf(item.write),
   };
