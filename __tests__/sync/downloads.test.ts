@@ -3,6 +3,7 @@ import {DAY, FOREVER, HOUR, MINUTE} from '../../models/time';
 import {mergeReports} from '../../rules/eruptions';
 import {spanOfDay, spanOfMonth} from '../../rules/parkTime';
 import {standardEstimate} from '../../rules/predictions/standard';
+import {fillDisk} from '../support/sqliteFaults';
 import {type Answer, NO_SIGNAL} from '../support/transport';
 import {EVERYTHING, NOON, worldForEachTest} from '../support/world';
 
@@ -72,6 +73,31 @@ test("a user's own entries come newest first, however far apart they lie", async
       own.slice(0, limit).map(({id}) => id),
     );
   }
+});
+
+test("a user's own entries are found through an index, or without it on a full disk", async () => {
+  const {driver} = t.phone.device;
+  const indexes = () =>
+    driver.raw
+      .prepare("SELECT name FROM sqlite_schema WHERE name LIKE 'entries_by%'")
+      .pluck()
+      .all();
+  const id = await t.phone.log();
+  await t.phone.sync();
+  const [index] = indexes();
+
+  let query = '';
+  driver.before = sql => (query = sql);
+  const ownEntries = () => t.phone.app.reader.ownEntries({limit: 50});
+  expect(await ownEntries()).toMatchObject([{id}]);
+  const plan = driver.raw.prepare(`EXPLAIN QUERY PLAN ${query}`).all(0, 50);
+  expect(JSON.stringify(plan)).toContain(`SEARCH e USING INDEX ${index}`);
+  expect(JSON.stringify(plan)).not.toContain('TEMP B-TREE');
+
+  driver.raw.exec(`DROP INDEX ${index}; PRAGMA incremental_vacuum`);
+  fillDisk(driver);
+  expect(await ownEntries()).toMatchObject([{id}]);
+  expect(indexes()).toEqual([]);
 });
 
 test('a sync with nothing new is one request with under 1 KB of body', async () => {

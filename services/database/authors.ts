@@ -10,6 +10,26 @@ export const authorKeyOf = (
 ): Promise<number | undefined> =>
   sql.value('SELECT key FROM authors WHERE id = unhex(?)', uuidToHex(id));
 
+/**
+ * The key of one of this phone's users, whose entries then have an index. One over all authors
+ * would slow each download and swell the file.
+ */
+export async function indexedAuthorKeyOf(
+  sql: Sql,
+  id: string,
+): Promise<number | undefined> {
+  const key = await authorKeyOf(sql, id);
+  if (key !== undefined) {
+    // On a full disk, reading goes on without it.
+    await sql
+      .exec(
+        `CREATE INDEX IF NOT EXISTS entries_by_author_${key} ON entries (time) WHERE author = ${key}`,
+      )
+      .catch(() => undefined);
+  }
+  return key;
+}
+
 export async function authorKeysOf(
   sql: Sql,
   authors: readonly (readonly [id: string | null, name: string])[],

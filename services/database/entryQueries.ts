@@ -7,10 +7,10 @@ import {
   typeOf,
 } from '../../models/packedEntries';
 import type {Report} from '../../models/report';
-import {DAY, FOREVER, type Instant, SECOND, type Span} from '../../models/time';
+import {type Instant, SECOND, type Span} from '../../models/time';
 import type {ShownEntry} from '../../models/views';
 import type {SqlValue} from '../ports';
-import {authorIdFromHex, authorKeyOf} from './authors';
+import {authorIdFromHex} from './authors';
 import {ID_LIST, idList, IF_ANY, secondsOf, toSeconds} from './columns';
 import type {Sql} from './sql';
 
@@ -133,32 +133,22 @@ export const mirroredLatest = (
     query.limit,
   );
 
-/** At least the latest `limit`. No index serves authors, so it looks back in ever longer steps from `now`. */
+/** The latest `limit`. A negative limit is none. */
 export async function mirroredByAuthor(
   sql: Sql,
-  query: {authorId: string; since: Instant; now: Instant; limit: number},
+  key: number | undefined,
+  {since, limit}: {since: Instant; limit: number},
 ): Promise<ShownEntry[]> {
-  const {authorId, since, now, limit} = query;
-  const key = await authorKeyOf(sql, authorId);
-  const found: ShownEntry[][] = [];
-  let count = 0;
-  for (
-    let to = FOREVER, reach = 7 * DAY;
-    key !== undefined && to > since && count < limit;
-    reach *= 2
-  ) {
-    const from = Math.max(since, now - reach);
-    const entries = await selectEntries(
-      sql,
-      `${BY_GEYSER} WHERE e.time >= ? AND e.time < ? AND e.author = ?`,
-      ...secondsOf({from, to}),
-      key,
-    );
-    found.push(entries);
-    count += entries.length;
-    to = from;
-  }
-  return found.flat();
+  // The key is written out, since only then does SQLite plan with the author's own index.
+  return key === undefined
+    ? []
+    : selectEntries(
+        sql,
+        `${BY_ID} WHERE e.author = ${key} AND e.time >= ?
+        ORDER BY e.time DESC LIMIT ?`,
+        toSeconds(since),
+        limit,
+      );
 }
 
 export interface GeyserSpan {

@@ -8,6 +8,7 @@ import {brokenAtUnsyncedDays, coverageAsOf} from '../../rules/sinceLastSync';
 import {contains, type Coverage} from '../../rules/spans';
 import type {Session} from '../account/session';
 import type {Changes} from '../changes';
+import {indexedAuthorKeyOf} from '../database/authors';
 import type {Database} from '../database/database';
 import {
   type GeyserSpan,
@@ -126,14 +127,10 @@ export function createReader(
         if (!authorId) {
           return [];
         }
-        const query = {
-          authorId,
-          since,
-          now: now(),
-          limit: limit + overlay.size,
-        };
+        const key = await indexedAuthorKeyOf(sql, authorId);
+        const query = {since, limit: limit + overlay.size};
         const entries = layOver(
-          await mirroredByAuthor(sql, query),
+          await mirroredByAuthor(sql, key, query),
           overlay,
           entry => entry.authorId === authorId && entry.time >= since,
         );

@@ -1,6 +1,7 @@
 import type {AnswerHead} from '../../models/pages';
 import {ALL_TIME, FOREVER} from '../../models/time';
 import {gapsIn} from '../../rules/spans';
+import {authorKeyOf} from '../database/authors';
 import {mirroredByAuthor} from '../database/entryQueries';
 import {removeSpan} from '../database/entryStorage';
 import {
@@ -21,8 +22,9 @@ import {refusalOf} from '../refusal';
  */
 async function beginRebuild(tx: Transaction): Promise<void> {
   for (const authorId of await readAccountIds(tx)) {
-    const query = {authorId, since: -FOREVER, now: FOREVER, limit: Infinity};
-    await storeSalvage(tx, await mirroredByAuthor(tx, query));
+    const key = await authorKeyOf(tx, authorId);
+    const all = {since: -FOREVER, limit: -1};
+    await storeSalvage(tx, await mirroredByAuthor(tx, key, all));
   }
   const held = (await Holdings.read(tx)).ofAny();
   const geyserIds = await readGeyserIds(tx);

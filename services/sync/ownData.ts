@@ -4,6 +4,7 @@ import {
   ownReactionsSchema,
 } from '../../models/account';
 import {type Credentials, isUnauthorised} from '../account/session';
+import {indexedAuthorKeyOf} from '../database/authors';
 import {readFact, writeFact} from '../database/facts';
 import {storeReactions} from '../database/reactions';
 import {markLost, readUncheckedIds, removeSalvage} from '../database/salvage';
@@ -66,6 +67,8 @@ export async function syncOwnData(context: SyncContext): Promise<void> {
   const {credentials} = context.session;
   try {
     if (credentials) {
+      // Built here, so that no screen has to wait for it.
+      await context.db.read(sql => indexedAuthorKeyOf(sql, credentials.userId));
       await context.link.inTurn(async () => {
         await loadEarlierReactions(context, credentials);
         await findLostEntries(context, credentials);
