@@ -1,7 +1,7 @@
 import i18next from 'i18next';
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 
 import {FOREVER, type Instant, type ParkDay} from '../../models/time';
 import type {GeyserDay} from '../../rules/daySummary';
@@ -19,6 +19,8 @@ import {Sparkline} from './Sparkline';
 
 const REPORTS_READ = 30;
 const INTERVALS_DRAWN = 10;
+/** From this size on, the words need the drawing's room. */
+const LARGE_TEXT = 1.3;
 
 function useRecentEruptions(geyserId: string, day: ParkDay) {
   return useLocalQuery(
@@ -65,6 +67,7 @@ export const SummaryRow = memo(function SummaryRow({
 }: SummaryRowProps) {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
+  const {fontScale} = useWindowDimensions();
   const {geyserId, eruptionCount, noteCount, pendingCount} = summary;
   const recent = useRecentEruptions(geyserId, day);
   const last = summary.lastEruption ?? recent?.last;
@@ -79,7 +82,7 @@ export const SummaryRow = memo(function SummaryRow({
       testID={`summary-${geyserId}`}
       entryId={last?.reportIds[0]}
       onPress={() => navigation.navigate('GeyserDetail', {geyserId})}>
-      <Sparkline values={recent?.intervals} />
+      {fontScale < LARGE_TEXT && <Sparkline values={recent?.intervals} />}
       <View style={styles.fill}>
         <Text variant="rowTitle">{name}</Text>
         <Text>

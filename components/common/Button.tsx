@@ -24,6 +24,7 @@ interface ButtonProps extends Omit<TouchableProps, 'onPress'> {
   icon?: IconName;
   busy?: boolean;
   large?: boolean;
+  maxFontSizeMultiplier?: number;
 }
 
 export function Button({
@@ -33,6 +34,7 @@ export function Button({
   icon,
   busy,
   large,
+  maxFontSizeMultiplier,
   style,
   ...rest
 }: ButtonProps): ReactElement {
@@ -55,6 +57,7 @@ export function Button({
         variant={large ? 'figure' : 'strong'}
         tone={tone}
         centred
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
         style={styles.label}>
         {label}
       </Text>

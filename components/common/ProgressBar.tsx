@@ -46,5 +46,5 @@ const useStyles = themedStyles(colors => ({
     overflow: 'hidden',
     backgroundColor: colors.pressed,
   },
-  done: {height: '100%'},
+  done: {height: '100%', minWidth: 8, borderRadius: 4},
 }));

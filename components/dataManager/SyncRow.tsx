@@ -4,6 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import {useStore} from 'zustand';
 
 import {isPhoneOnParkTime} from '../../rules/parkTime';
+import {space} from '../../stylesheets';
 import {Button} from '../common/Button';
 import {formatMoment} from '../common/formatTime';
 import {Row} from '../common/Row';
@@ -24,7 +25,7 @@ export function SyncRow(): ReactElement {
   const now = useNow();
   const moment = lastSyncAt && formatMoment(lastSyncAt, now);
   return (
-    <Row>
+    <Row style={styles.row}>
       <View style={styles.fill}>
         <Text variant="label">{t('dataManager.sync.last')}</Text>
         <Text variant="rowTitle" testID="last-sync">
@@ -32,11 +33,6 @@ export function SyncRow(): ReactElement {
             ? t('activity.notices.inParkTime', {time: moment})
             : (moment ?? t('dataManager.sync.never'))}
         </Text>
-        {obstacle && (
-          <Text variant="detail" tone="warning">
-            {t(`activity.syncTrouble.${obstacle}`)}
-          </Text>
-        )}
       </View>
       <Button
         kind="secondary"
@@ -46,8 +42,18 @@ export function SyncRow(): ReactElement {
         onPress={syncing.run}
         style={styles.button}
       />
+      {obstacle && (
+        <Text variant="detail" tone="warning" style={styles.line}>
+          {t(`activity.syncTrouble.${obstacle}`)}
+        </Text>
+      )}
     </Row>
   );
 }
 
-const styles = StyleSheet.create({fill: {flex: 1}, button: {maxWidth: '50%'}});
+const styles = StyleSheet.create({
+  row: {flexWrap: 'wrap', rowGap: space.xs},
+  fill: {flex: 1},
+  button: {maxWidth: '50%'},
+  line: {width: '100%'},
+});

@@ -1,6 +1,7 @@
 import {type ReactElement, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {SectionList, StyleSheet, View} from 'react-native';
+import {useStore} from 'zustand';
 
 import {groupByArea} from '../../rules/geyserGroups';
 import {space} from '../../stylesheets';
@@ -13,6 +14,7 @@ import {Screen} from '../common/Page';
 import {Text} from '../common/Text';
 import {useGeysers} from '../common/useGeysers';
 import {useNow} from '../common/useNow';
+import {useServices} from '../common/useServices';
 import {useForecasts} from '../predictions/useForecasts';
 import {seenFrom} from '../predictions/words';
 import {GeyserRow} from './GeyserRow';
@@ -24,6 +26,9 @@ function useLastEruptionWords(): (geyserId: string) => string {
   const {t} = useTranslation();
   const now = useNow();
   const forecasts = useForecasts(now).data;
+  const noReports = useStore(useServices().sync.status, ({lastSyncAt}) =>
+    lastSyncAt === null ? 'common.download.missing' : 'geysers.noRecentReports',
+  );
   return geyserId => {
     const last = forecasts?.find(
       forecast => forecast.geyserId === geyserId,
@@ -33,7 +38,7 @@ function useLastEruptionWords(): (geyserId: string) => string {
         time: seenFrom(now)(last.time),
       });
     }
-    return forecasts ? t('geysers.noRecentReports') : ' ';
+    return forecasts ? t(noReports) : ' ';
   };
 }
 

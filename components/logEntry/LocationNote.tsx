@@ -16,6 +16,8 @@ import {useAction} from '../common/useAction';
 import {askAndLocate, locate} from './position';
 import type {LocationNews, SteadySuggestions} from './useSuggestions';
 
+/** Any larger, and its words would be cut off in half a line. */
+const LARGEST_TEXT = 1.15;
 const NOTE_HEIGHT = 54;
 
 const ICONS: Record<LocationNews, IconName> = {
@@ -74,7 +76,8 @@ export function LocationNote({
 }: LocationNoteProps): ReactElement {
   const {t} = useTranslation();
   const styles = useStyles();
-  const height = NOTE_HEIGHT * Math.max(1, useWindowDimensions().fontScale);
+  const {fontScale} = useWindowDimensions();
+  const height = NOTE_HEIGHT * Math.min(Math.max(1, fontScale), LARGEST_TEXT);
   const {news} = suggestions;
   const remedy = remedyFor(suggestions);
   const action = useAction(async () => remedy?.take());
@@ -85,11 +88,18 @@ export function LocationNote({
     <>
       <Icon name={ICONS[news]} tone={remedy ? 'accent' : 'quiet'} size={18} />
       <View style={styles.words}>
-        <Text variant="detail" numberOfLines={remedy ? 1 : 2}>
+        <Text
+          variant="detail"
+          maxFontSizeMultiplier={LARGEST_TEXT}
+          numberOfLines={remedy ? 1 : 2}>
           {state}
         </Text>
         {remedy && (
-          <Text variant="strong" tone="accent" numberOfLines={1}>
+          <Text
+            variant="strong"
+            tone="accent"
+            maxFontSizeMultiplier={LARGEST_TEXT}
+            numberOfLines={1}>
             {t(remedy.words)}
           </Text>
         )}

@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 
 import type {Outlook} from '../../models/forecast';
 import type {Instant, ParkDay} from '../../models/time';
@@ -15,6 +15,8 @@ import {useNow} from '../common/useNow';
 import {useOutlook} from './useForecasts';
 import {otherDayName, reasonWords, seenFrom} from './words';
 
+const NARROW = 84;
+
 interface FiguresProps {
   outlook: Outlook;
   now: Instant;
@@ -22,11 +24,14 @@ interface FiguresProps {
 
 function Figures({outlook, now}: FiguresProps): ReactElement {
   const {t} = useTranslation();
+  const {fontScale} = useWindowDimensions();
   const {next, standard} = outlook;
   if (!next) {
     const over = standard ?? currentPark(outlook, spanOfDay(parkDayOf(now)))[0];
     return (
-      <Text variant="detail" style={styles.right}>
+      <Text
+        variant="detail"
+        style={[styles.right, {maxWidth: NARROW * fontScale}]}>
         {over
           ? t(
               `predictions.phase.${over.phase === 'passed' ? 'passed' : 'erupted'}`,
@@ -89,6 +94,6 @@ export function NextEruption({
 }
 
 const styles = StyleSheet.create({
-  figures: {minWidth: 84, maxWidth: 124, alignItems: 'flex-end'},
+  figures: {minWidth: NARROW, maxWidth: 124, alignItems: 'flex-end'},
   right: {textAlign: 'right'},
 });

@@ -25,6 +25,9 @@ function unfinished(drafts: readonly Draft[]): Draft[] {
   ];
 }
 
+/** Any larger, and the labels would wrap and take the list's room. */
+const LARGEST_TEXT = 1.15;
+
 const BeginButtons = memo(function BeginButtons() {
   const {t} = useTranslation();
   const styles = useStyles();
@@ -44,6 +47,7 @@ const BeginButtons = memo(function BeginButtons() {
         kind="secondary"
         label={t('logging.dock.logEntry')}
         onPress={() => navigation.navigate('LogEntry')}
+        maxFontSizeMultiplier={LARGEST_TEXT}
         style={styles.side}
       />
       <Button
@@ -52,6 +56,7 @@ const BeginButtons = memo(function BeginButtons() {
         label={t('logging.dock.eruptingNow')}
         accessibilityHint={t('logging.dock.eruptingNowHint')}
         onPress={capture}
+        maxFontSizeMultiplier={LARGEST_TEXT}
         style={styles.main}
       />
     </View>

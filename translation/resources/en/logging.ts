@@ -114,7 +114,7 @@ export const logging = {
     running: 'Running since {{time}}',
     stopped: 'Started {{time}}, stopped',
     keepsRunning: 'It keeps running when you close the app.',
-    useHint: 'Use puts the start time and the duration into the entry.',
+    useHint: '“Use” puts the start time and the duration into the entry.',
     overTime: '10 h+',
     forgotten:
       'This stopwatch ran for over 10 hours, so it was probably left on. Its start time is kept, without a duration.',
