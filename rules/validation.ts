@@ -107,7 +107,7 @@ export function checkEntryContent(fields: EntryFields): Problem[] {
 function checkTime(time: Instant, createdAt: Instant, now: Instant): Problem[] {
   return firstProblem('time', {
     time_in_future: time > now + LIMITS.future,
-    time_too_old: time < Math.min(createdAt, now) - LIMITS.past,
+    time_too_old: time < createdAt - LIMITS.past,
   });
 }
 
@@ -120,7 +120,7 @@ export function checkNewEntry(
   const timeProblems =
     createdAt < now - LIMITS.queueAge
       ? firstProblem('createdAt', {made_too_long_ago: true})
-      : checkTime(fields.time, createdAt, now);
+      : checkTime(fields.time, Math.min(createdAt, now), now);
   return [...timeProblems, ...checkEntryContent(fields)];
 }
 

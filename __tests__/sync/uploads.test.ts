@@ -375,3 +375,21 @@ describe('8. the 30 days count from when the entry was made', () => {
     expect(await serverTexts()).toEqual(['remembered']);
   });
 });
+
+test('8. a phone whose clock is slow refuses the same edits as the server', async () => {
+  const by = {authorId: t.user.id, authorName: t.user.fullName};
+  const [{id}] = await t.world.server.seedEntries([{time: NOON, ...by}]);
+  const slow = await t.world.phone({user: t.user, now: () => NOON - 3 * DAY});
+  const {entry} = (await slow.app.reader.entry(id))!;
+  const moveTo = (time: number) =>
+    slow.app.journal.editEntry(entry, {...entry, time});
+
+  await expect(moveTo(NOON - 31 * DAY)).rejects.toMatchObject({
+    problems: [{code: 'time_too_old'}],
+  });
+  await moveTo(NOON - 30 * DAY);
+  await slow.sync();
+  expect(await t.world.server.entries()).toMatchObject([
+    {time: NOON - 30 * DAY},
+  ]);
+});
