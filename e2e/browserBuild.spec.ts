@@ -95,3 +95,22 @@ upgradable(
     await expect(device.text(/Offline – showing data synced at/)).toBeVisible();
   },
 );
+
+test('the keyboard cannot reach a covered screen or a hidden tab', async ({
+  device,
+  page,
+}) => {
+  await device.onboard({download: false});
+  await device.openTab('Geysers');
+  await device.openFromMenu('Settings');
+  await expect(device.button('Back')).toBeVisible();
+  const reachable = await page.evaluate(() =>
+    [
+      ...document.querySelectorAll<HTMLElement>('[aria-hidden=true] button'),
+    ].map(button => {
+      button.focus();
+      return document.activeElement === button;
+    }),
+  );
+  expect(new Set(reachable)).toEqual(new Set([false]));
+});

@@ -34,8 +34,8 @@ export function useScrollToSaved(
     if (index < 0 || shown.current === saved) {
       return undefined;
     }
-    shown.current = saved;
     if (index < ROWS_IN_VIEW) {
+      shown.current = saved;
       list.current?.scrollToOffset({offset: 0, animated: false});
       return undefined;
     }
@@ -49,6 +49,8 @@ export function useScrollToSaved(
           animated: false,
         });
       } else {
+        // Only now, since reading the day again can move the row on the way.
+        shown.current = saved;
         clearInterval(timer);
       }
     }, AIM_EVERY_MS);

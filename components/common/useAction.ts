@@ -27,6 +27,7 @@ const isAbout = (problem: AnyProblem, field: string): boolean =>
 /**
  * Runs what a button does, once at a time, and turns a refusal into words.
  * A form names its `fields`. Without them, a refusal is shown as a flash message.
+ * `busyAfterMs` holds `busy` back, for work that is mostly over before a spinner could show.
  */
 export function useAction<Args extends unknown[]>(
   perform: (...args: Args) => Promise<unknown>,

@@ -33,7 +33,7 @@ const FIELDS = [
   'attachments',
 ];
 
-/** Most saves end sooner, and drawing a spinner would only hold them up. */
+/** Drawing one sooner would only hold the save up. */
 const SPINNER_AFTER_MS = 200;
 
 interface DraftFormProps {
