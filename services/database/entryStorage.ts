@@ -1,25 +1,48 @@
 import {hexIdAt, type PackedEntries} from '../../models/packedEntries';
 import {type Instant, SECOND, type Span} from '../../models/time';
-import type {SqlValue} from '../ports';
 import {authorKeyOf, authorKeysOf} from './authors';
-import {ID_LIST, idList, secondsOf, TEXT_LIST} from './columns';
+import {ID_LIST, idList, secondsOf, TEXT_LIST, toSeconds} from './columns';
+import {foldIntegers} from './foldedIntegers';
 import {geyserKeysOf} from './geysers';
 import type {Sql} from './sql';
 
 /** Few enough that preparing them never holds up a frame for long. */
 const ROWS_AT_ONCE = 2500;
 
-/** OFFSET keeps SQLite from merging the subquery, so each row is parsed once and not once per column. */
-const STORE_ROWS = `REPLACE INTO entries
-  SELECT r ->> '$[0]', r ->> '$[1]', unhex(r ->> '$[2]'), r ->> '$[3]', r ->> '$[4]',
-    r ->> '$[5]', r ->> '$[6]', r ->> '$[7]', r ->> '$[8]', r ->> '$[9]', r ->> '$[10]',
-    r ->> '$[11]', r ->> '$[12]', r ->> '$[13]'
-  FROM (SELECT jsonb(value) AS r FROM json_each(?) LIMIT -1 OFFSET 0)`;
-
 /** The time of each entry in a page. */
 export function timesOf(packed: PackedEntries): Instant[] {
   let seconds = 0;
   return packed.timeStep.map(step => (seconds += step) * SECOND);
+}
+
+/** Stores the entries at these places. `integers` are the page's columns for the statement's first names. */
+async function storeRows(
+  sql: Sql,
+  packed: PackedEntries,
+  integers: number[][],
+  places: number[],
+): Promise<void> {
+  const {text, attachments} = packed;
+  const {folded, unfolded} = foldIntegers(
+    integers.map(column => places.map(place => column[place])),
+  );
+  // OFFSET keeps SQLite from merging the subquery, so each number is read once and not once per column.
+  await sql.run(
+    `REPLACE INTO entries (geyser, time, author, traits, uncertainty_min, duration_sec,
+      confirm_count, flag_count, edits, created_after, updated_after, id, text, attachments)
+    SELECT ${unfolded.sql}, substr(unhex(?), 1 + key * 16, 16),
+      iif(has_links, value ->> 0, value), iif(has_links, value ->> 1, '')
+    FROM (SELECT key, value, type = 'array' AS has_links, ${folded.sql}
+      FROM json_each(?) LIMIT -1 OFFSET 0)`,
+    ...unfolded.params,
+    places.map(place => hexIdAt(packed, place)).join(''),
+    ...folded.params,
+    JSON.stringify(
+      places.map(place =>
+        attachments[place] ? [text[place], attachments[place]] : text[place],
+      ),
+    ),
+  );
 }
 
 /** Stores the page's entries, or those at the places that `keep` accepts. */
@@ -33,27 +56,31 @@ export async function storeEntries(
   }
   const geyserKeys = await geyserKeysOf(sql, packed.geyserIds);
   const authorKeys = await authorKeysOf(sql, packed.authors);
-  const times = timesOf(packed);
-  const rowAt = (index: number): SqlValue[] => [
-    geyserKeys[packed.geyser[index]],
-    times[index] / SECOND,
-    hexIdAt(packed, index),
-    authorKeys[packed.author[index]],
-    packed.traits[index],
-    packed.uncertaintyMin[index],
-    packed.durationSec[index],
-    packed.confirmCount[index],
-    packed.flagCount[index],
-    packed.edits[index],
-    packed.createdAfter[index],
-    packed.updatedAfter[index],
-    packed.text[index],
-    packed.attachments[index],
+  const geysers = packed.geyser.map(place => geyserKeys[place]);
+  const integers = [
+    geysers,
+    timesOf(packed).map(toSeconds),
+    packed.author.map(place => authorKeys[place]),
+    packed.traits,
+    packed.uncertaintyMin,
+    packed.durationSec,
+    packed.confirmCount,
+    packed.flagCount,
+    packed.edits,
+    packed.createdAfter,
+    packed.updatedAfter,
   ];
-  const kept = [...times.keys()].filter(keep);
+  // In the table's own order, each row lands beside the last.
+  const kept = [...geysers.keys()]
+    .filter(keep)
+    .sort((a, b) => geysers[a] - geysers[b]);
   for (let start = 0; start < kept.length; start += ROWS_AT_ONCE) {
-    const rows = kept.slice(start, start + ROWS_AT_ONCE).map(rowAt);
-    await sql.run(STORE_ROWS, JSON.stringify(rows));
+    await storeRows(
+      sql,
+      packed,
+      integers,
+      kept.slice(start, start + ROWS_AT_ONCE),
+    );
   }
 }
 
