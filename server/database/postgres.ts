@@ -30,7 +30,7 @@ export function openPostgres(url: string): Engine {
   return {
     reader: connect(url, 8),
     writer: connect(url, 4),
-    jsonRows: columns => sql`json_agg(json_build_array(${columns}))::text`,
+    jsonColumn: column => sql`json_agg(${column})::text`,
     async lockSchema(db) {
       await sql`select pg_advisory_xact_lock(${SCHEMA_LOCK})`.execute(db);
     },

@@ -89,7 +89,7 @@ function connect(database: Database.Database): Db {
 }
 
 const SQLITE_WAYS: Omit<Engine, 'reader' | 'writer'> = {
-  jsonRows: columns => sql`json_group_array(json_array(${columns}))`,
+  jsonColumn: column => sql`json_group_array(${column})`,
   // An immediate transaction is already exclusive.
   lockSchema: async () => {},
 };

@@ -2,7 +2,7 @@ import {join} from 'node:path';
 
 import type {Instant} from '../../models/time';
 import {beginCommit, type Commit} from './commit';
-import type {Engine, JsonRows} from './engine';
+import type {Engine, JsonColumn} from './engine';
 import {migrate} from './migrations';
 import {openPostgres} from './postgres';
 import {seedIfNew} from './site';
@@ -21,7 +21,7 @@ export interface StoreOptions {
 export interface Store {
   /** For reads of one statement. */
   db: Db;
-  jsonRows: JsonRows;
+  jsonColumn: JsonColumn;
   now(): Instant;
   /** Several reads that see one state. */
   read<Result>(work: (db: Db) => Promise<Result>): Promise<Result>;
@@ -49,11 +49,11 @@ async function openEngine({
 
 /** Opens the database, and creates or upgrades it as needed. */
 export async function openStore(options: StoreOptions = {}): Promise<Store> {
-  const {reader, writer, jsonRows, lockSchema} = await openEngine(options);
+  const {reader, writer, jsonColumn, lockSchema} = await openEngine(options);
   const now = options.now ?? Date.now;
   const store: Store = {
     db: reader,
-    jsonRows,
+    jsonColumn,
     now,
     read: work =>
       reader

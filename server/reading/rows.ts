@@ -7,7 +7,7 @@ import type {Instant} from '../../models/time';
 import {userOfToken} from '../accounts/sessions';
 import {inChunks} from '../database/chunks';
 import {entryOfRow} from '../database/entries';
-import type {JsonRows} from '../database/engine';
+import type {JsonColumn} from '../database/engine';
 import type {Store} from '../database/store';
 import type {Db, Tables} from '../database/tables';
 import {readEntryRows, type ReadRow} from './entryRows';
@@ -22,16 +22,16 @@ export type Matching<Table extends keyof Tables> = SelectQueryBuilder<
 /** An open transaction, and who is asking. */
 export interface Reading {
   db: Db;
-  jsonRows: JsonRows;
+  jsonColumn: JsonColumn;
   userId: string | undefined;
 }
 
 export async function readingAs(
-  {jsonRows, now}: Store,
+  {jsonColumn, now}: Store,
   db: Db,
   token: string | undefined,
 ): Promise<Reading> {
-  return {db, jsonRows, userId: (await userOfToken(db, token, now()))?.id};
+  return {db, jsonColumn, userId: (await userOfToken(db, token, now()))?.id};
 }
 
 export const NO_ROWS: Rows = {
@@ -108,11 +108,11 @@ async function ownReactionsTo(
 
 /** The entries in time order, each with all its comments and the caller's own reaction. */
 export async function readWholeEntries(
-  {db, jsonRows, userId}: Reading,
+  {db, jsonColumn, userId}: Reading,
   matching: Matching<'entries'>,
 ): Promise<Pick<Rows, 'entries' | 'comments' | 'reactions'>> {
   // Sorted here, since `order by` could tempt the planner away from the condition's index.
-  const rows = (await readEntryRows(matching, jsonRows)).sort(
+  const rows = (await readEntryRows(matching, jsonColumn)).sort(
     (a, b) => a.time - b.time,
   );
   return {

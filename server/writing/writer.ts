@@ -157,11 +157,11 @@ export function applyBatch(
       }
     }
     const {db, now} = writer.commit;
-    const {jsonRows} = backend.store;
+    const {jsonColumn} = backend.store;
     return {
       ...(await readHead(db, now)),
       ...(await readNamedEntries(
-        {db, jsonRows, userId: writer.user?.id},
+        {db, jsonColumn, userId: writer.user?.id},
         named,
       )),
       outcomes,
