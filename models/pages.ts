@@ -2,7 +2,7 @@ import {z} from 'zod';
 
 import {commentSchema, type Entry, reactionSchema} from './entry';
 import {geyserSchema} from './geyser';
-import {uuidSchema} from './ids';
+import {geyserIdSchema, uuidSchema} from './ids';
 import {packedEntriesSchema} from './packedEntries';
 import {predictionSchema} from './prediction';
 import {instantSchema, type Span, stampSchema} from './time';
@@ -53,7 +53,12 @@ export const syncPositionSchema = z.object({
   site: siteSchema,
   /** With `days`: the page holds every entry from here on. */
   coveredFrom: instantSchema.optional(),
+  /** With `slowDays`, if there was room: it also holds every entry since `from`, except of these geysers. */
+  slow: z
+    .object({from: instantSchema, except: z.array(geyserIdSchema)})
+    .optional(),
 });
+export type SyncPlace = z.output<typeof syncPositionSchema>;
 
 export const packedSyncPageSchema = z.object({
   ...answerHeadSchema.shape,

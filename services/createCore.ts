@@ -16,6 +16,7 @@ import {createReader, type Reader} from './log/reader';
 import type {Ports} from './ports';
 import {createStorage, finishDeletion, type Storage} from './storage/storage';
 import {Downloads} from './sync/downloads';
+import {untilTheyChange} from './sync/essentials';
 import {Link} from './sync/link';
 import type {SyncStatus} from './sync/status';
 import {Sync} from './sync/sync';
@@ -68,7 +69,13 @@ export async function createCore(ports: Ports): Promise<CoreServices> {
     clockSkew: 0,
     site: {demo: false, credits: []},
   }));
-  const context = {db, session, newId, link: new Link(session, status, now)};
+  const context = {
+    db,
+    session,
+    newId,
+    link: new Link(session, status, now),
+    frequentGeysers: untilTheyChange(changes),
+  };
   const sync = new Sync(context, status, changes, ports);
   await sync.load();
   const downloads = new Downloads(context, sync);

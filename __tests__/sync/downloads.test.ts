@@ -296,7 +296,7 @@ describe('11. held ranges', () => {
 });
 
 test.each([
-  [700, ['/sync', '/entries']],
+  [700, ['/sync']],
   [4500, ['/sync', '/entries', '/entries']],
 ])(
   '12. a first download of %i entries asks %j, whatever the phone’s clock says',
@@ -307,6 +307,38 @@ test.each([
     expect(await fresh.entries()).toHaveLength(count);
   },
 );
+
+test('12. slow geysers that do not fit in the first page follow it', async () => {
+  await seed([
+    ...series(3990, NOON, 2 * MINUTE),
+    ...series(20, NOON - 9 * DAY, DAY, {geyserId: 'beehive'}),
+  ]);
+  const fresh = await t.world.phone();
+  expect(fresh.requests).toHaveLength(2);
+  expect(await fresh.entries()).toHaveLength(4010);
+});
+
+test('12. a frequent geyser is counted again only after it changes, and then gets the history that it needs', async () => {
+  const by = {authorId: t.user.id, authorName: t.user.fullName};
+  const [old, latest] = await seed([
+    {time: NOON - 20 * DAY},
+    ...series(12, NOON, 2 * HOUR, by),
+  ]);
+  const fresh = await t.world.phone();
+  const statements: string[] = [];
+  fresh.device.driver.before = sql => statements.push(sql);
+  const hasCounted = () => statements.some(sql => sql.includes('e.traits'));
+  await fresh.sync();
+  expect(hasCounted()).toBe(false);
+
+  await t.phone.sync();
+  await t.phone.app.journal.deleteEntry(latest.id);
+  await t.phone.sync();
+  await fresh.sync();
+  expect(hasCounted()).toBe(true);
+  expect(fresh.requests.at(-1)!.url).toMatch(/^\/entries.*only=old-faithful/);
+  expect(await fresh.app.reader.entry(old.id)).not.toBeNull();
+});
 
 test('12. the first download gives the same standard prediction as all the data', async () => {
   const all = await seed([

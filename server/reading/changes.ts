@@ -1,12 +1,10 @@
 import {type Expression, sql, type SqlBool} from 'kysely';
 
-import type {AnswerHead, Rows, Site} from '../../models/pages';
-import {DAY, FOREVER, type Instant, type Span} from '../../models/time';
-import {startOfDaysAgo} from '../../rules/parkTime';
+import type {AnswerHead, Rows, SyncPlace} from '../../models/pages';
+import {type Instant, type Span} from '../../models/time';
 import {readGeysers} from '../database/geysers';
 import {readSite} from '../database/site';
 import type {Store} from '../database/store';
-import {readRangeRows} from './range';
 import {
   type Matching,
   NO_ROWS,
@@ -16,22 +14,20 @@ import {
   readPredictions,
   readWholeEntries,
 } from './rows';
+import {readStart, type StartRequest, type StartRows} from './start';
 
 /** How many changed rows one request passes over for a phone that does not hold them. */
 export const SCAN_LIMIT = 50_000;
 
-export interface ChangesRequest {
+export interface ChangesRequest extends StartRequest {
   since?: Instant;
   /** Left out, every change is wanted. */
   held?: Span[];
-  /** Without `since`: also the newest page of today and so many park days before it. */
-  days?: number;
-  limit: number;
   token?: string;
 }
 
-type Changes = Rows & {cursor: Instant; coveredFrom?: Instant};
-export type ChangesPage = AnswerHead & Changes & {hasMore: boolean; site: Site};
+type Changes = StartRows & {cursor: Instant};
+export type ChangesPage = AnswerHead & Rows & SyncPlace;
 
 type Synced = 'entries' | 'predictions' | 'tombstones';
 
@@ -40,35 +36,6 @@ const isHeld = (column: string, held: Span[]): Expression<SqlBool>[] =>
     ({from, to}) =>
       sql`(${sql.ref(column)} >= ${from} and ${sql.ref(column)} < ${to})`,
   );
-
-async function readStart(
-  reading: Reading,
-  {days, limit}: ChangesRequest,
-  {asOf, serverTime: now}: AnswerHead,
-): Promise<Changes> {
-  const {db} = reading;
-  const recent =
-    days === undefined
-      ? undefined
-      : await readRangeRows(reading, {
-          from: startOfDaysAgo(now, days),
-          to: FOREVER,
-          limit,
-        });
-  const current = await readPredictions(
-    db
-      .selectFrom('predictions')
-      .where('windowEnd', '>', now - DAY)
-      .where('centre', '<', recent?.coveredFrom ?? FOREVER),
-  );
-  return {
-    ...NO_ROWS,
-    ...recent,
-    geysers: await readGeysers(db),
-    predictions: [...current, ...(recent?.predictions ?? [])],
-    cursor: asOf,
-  };
-}
 
 async function readAfter(
   reading: Reading,
@@ -143,9 +110,13 @@ export function readChanges(
     let changes: Changes = {...NO_ROWS, cursor: head.asOf};
     if (since === undefined || since < head.asOf) {
       const reading = await readingAs(store, db, request.token);
-      changes = await (since === undefined
-        ? readStart(reading, request, head)
-        : readAfter(reading, since, request, head));
+      changes =
+        since === undefined
+          ? {
+              ...changes,
+              ...(await readStart(reading, request, head.serverTime)),
+            }
+          : await readAfter(reading, since, request, head);
     }
     return {
       ...head,

@@ -31,17 +31,24 @@ const geyserIdsSchema = z
   })
   .optional();
 
+const daysSchema = z.coerce.number().int().min(0).max(MAX_DAYS).optional();
+
 const syncQuerySchema = z
   .object({
     since: stampSchema.optional(),
     held: heldSchema.optional(),
-    days: z.coerce.number().int().min(0).max(MAX_DAYS).optional(),
+    days: daysSchema,
+    slowDays: daysSchema,
     limit: countSchema,
     format: formatSchema,
   })
   .refine(({since, days}) => since === undefined || days === undefined, {
     path: ['days'],
     error: 'It cannot go with "since"',
+  })
+  .refine(({days, slowDays}) => slowDays === undefined || days !== undefined, {
+    path: ['slowDays'],
+    error: 'It needs "days"',
   });
 
 const rangeQuerySchema = z

@@ -7,5 +7,7 @@ export interface SyncContext {
   db: Database;
   session: Session;
   link: Link;
+  /** Those known to need no earlier history, so that a sync need not count their eruptions again. */
+  frequentGeysers: Set<string>;
   newId(): string;
 }

@@ -1,4 +1,3 @@
-import type {Eruption} from '../../models/eruption';
 import type {GeyserFilter} from '../../models/pages';
 import {
   DAY,
@@ -7,8 +6,15 @@ import {
   type Span,
   wholeSecond,
 } from '../../models/time';
+import {
+  BASIS_DAYS,
+  hasEnoughMajors,
+  RECENT_DAYS,
+  TELLING_REPORTS,
+} from '../../rules/firstDownload';
 import {startOfDaysAgo} from '../../rules/parkTime';
 import {gapsIn, joinSpans} from '../../rules/spans';
+import type {Changes} from '../changes';
 import {readFact} from '../database/facts';
 import {readGeyserIds} from '../database/geysers';
 import {Holdings} from '../database/holdings';
@@ -16,13 +22,6 @@ import type {Sql} from '../database/sql';
 import {readEruptionsUntil} from '../log/views';
 import type {SyncContext} from './context';
 import {downloadSpans, type RangeOptions} from './ranges';
-
-/** Before today, and whole park days, so that no day of the first download is partial. */
-export const RECENT_DAYS = 7;
-const BASIS_DAYS = 30;
-
-/** The standard prediction takes 10. The spare ones cover an eruption whose reports straddle the edge. */
-const ENOUGH_MAJORS = 12;
 
 /**
  * After more than a week away, sync stops at where the phone left off, and the last days are
@@ -60,30 +59,42 @@ export async function downloadRecent(
   await downloadSpans(context, gapsIn({from, to: FOREVER}, held), {}, options);
 }
 
-const hasEnoughMajors = (eruptions: Eruption[]): boolean =>
-  eruptions.filter(({type}) => type === 'major').length >= ENOUGH_MAJORS;
+/** A set of geysers, which each of them leaves when its data changes. */
+export function untilTheyChange(changes: Changes): Set<string> {
+  const ids = new Set<string>();
+  changes.subscribe(({geyserIds}) =>
+    geyserIds === 'all' ? ids.clear() : geyserIds.forEach(id => ids.delete(id)),
+  );
+  return ids;
+}
 
 async function findShortHistories(
   sql: Sql,
   basis: Span,
+  frequentGeysers: Set<string>,
 ): Promise<{gaps: Span[]; filter: GeyserFilter}> {
   const holdings = await Holdings.read(sql);
   const geyserIds = await readGeyserIds(sql);
   const gapsOf = (geyserId: string) => gapsIn(basis, holdings.of(geyserId));
   const sinceLastGap = geyserIds.flatMap(geyserId => {
-    const gap = gapsOf(geyserId).at(-1);
+    const gap = !frequentGeysers.has(geyserId) && gapsOf(geyserId).at(-1);
     return gap ? {geyserId, span: {from: gap.to, to: FOREVER}} : [];
   });
   const histories = await readEruptionsUntil(
     sql,
     new Map(),
     sinceLastGap,
-    2 * ENOUGH_MAJORS,
+    TELLING_REPORTS,
     hasEnoughMajors,
   );
-  const only = [...histories].flatMap(([geyserId, {eruptions}]) =>
-    hasEnoughMajors(eruptions) ? [] : geyserId,
-  );
+  const only: string[] = [];
+  for (const [geyserId, {eruptions}] of histories) {
+    if (hasEnoughMajors(eruptions)) {
+      frequentGeysers.add(geyserId);
+    } else {
+      only.push(geyserId);
+    }
+  }
   const except = geyserIds.filter(id => !only.includes(id));
   return {
     gaps: joinSpans(only.flatMap(gapsOf)),
@@ -99,7 +110,7 @@ export async function downloadSlowGeysers(
   const now = context.link.serverNow();
   const basis = {from: startOfDaysAgo(now, BASIS_DAYS), to: FOREVER};
   const {gaps, filter} = await context.db.read(sql =>
-    findShortHistories(sql, basis),
+    findShortHistories(sql, basis, context.frequentGeysers),
   );
   await downloadSpans(context, gaps, filter, options);
 }

@@ -87,22 +87,15 @@ export async function applyChanges(
   }
 }
 
-/** Makes a range of the mirror exactly what the server sent for it, and records it as held. */
-export async function applyRange(
+/** Empties a range for the rows that replace it, and records it as held. */
+async function claimRange(
   tx: Transaction,
   {only, except, ...span}: RangeRequest,
-  rows: PackedRows,
   now: Instant,
 ): Promise<void> {
-  await applyGeysers(tx, rows);
   const geyserIds =
     only ?? (await readGeyserIds(tx)).filter(id => !except?.includes(id));
   await removeSpan(tx, span, geyserIds);
-  await storeEntries(tx, rows.entries);
-  await storeComments(tx, rows.comments);
-  await storeReactions(tx, rows.reactions);
-  await removeOrphanReactions(tx);
-  await storeParkPredictions(tx, rows.predictions);
 
   const isForAll = !only && !except;
   const holdings = await Holdings.read(tx);
@@ -118,4 +111,22 @@ export async function applyRange(
     ...Object.fromEntries(months.map(month => [month, now])),
   });
   tx.touch(only ?? 'all');
+}
+
+/** Makes these ranges of the mirror exactly what the server sent for them. */
+export async function applyRanges(
+  tx: Transaction,
+  ranges: readonly RangeRequest[],
+  rows: PackedRows,
+  now: Instant,
+): Promise<void> {
+  await applyGeysers(tx, rows);
+  for (const range of ranges) {
+    await claimRange(tx, range, now);
+  }
+  await storeEntries(tx, rows.entries);
+  await storeComments(tx, rows.comments);
+  await storeReactions(tx, rows.reactions);
+  await removeOrphanReactions(tx);
+  await storeParkPredictions(tx, rows.predictions);
 }

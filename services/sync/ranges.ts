@@ -6,7 +6,7 @@ import {
 import {type Instant, SECOND, type Span, toIso} from '../../models/time';
 import type {SyncContext} from './context';
 import {admitAnswer} from './epoch';
-import {applyRange} from './mirror';
+import {applyRanges} from './mirror';
 
 /** A cut wastes less of a small page. A large one is quicker to store, and follows a page that came quickly. */
 export const SMALL_PAGE = 4000;
@@ -74,7 +74,7 @@ async function downloadForOneTurn(
         : null;
     await db.writeDownloaded(async tx => {
       await admitAnswer(tx, page);
-      await applyRange(tx, covered, page, link.serverNow());
+      await applyRanges(tx, [covered], page, link.serverNow());
     });
     onPage(to);
   }

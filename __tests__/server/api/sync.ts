@@ -1,6 +1,6 @@
 import {packedSyncPageSchema} from '../../../models/pages';
 import {STARTER_CATALOGUE} from '../../../models/starterCatalogue';
-import {DAY, FOREVER, HOUR, SECOND, toIso} from '../../../models/time';
+import {DAY, FOREVER, HOUR, MINUTE, SECOND, toIso} from '../../../models/time';
 import {startOfDaysAgo} from '../../../rules/parkTime';
 import {saveGeysers} from '../../../server/database/geysers';
 import {addCredit} from '../../../server/database/site';
@@ -56,6 +56,43 @@ export function syncTests(site: Site) {
         body: {error: {field: 'days'}},
       });
     }
+  });
+
+  test('with slowDays, the page is filled up with earlier days of the slow geysers', async () => {
+    const majors = (geyserId: string, count: number, shift = 0) =>
+      Array.from({length: count}, (_, index) => ({
+        geyserId,
+        time: NOW - (index + 1) * 30 * MINUTE + shift,
+      }));
+    const [, , older, newer] = await site.seedEntries([
+      {geyserId: 'daisy', time: NOW - 5 * DAY},
+      ...[40, 20, 5].map(days => ({geyserId: 'grand', time: NOW - days * DAY})),
+      ...majors('daisy', 12),
+      // Twice as many reports, of only 11 eruptions.
+      ...majors('grand', 11),
+      ...majors('grand', 11, MINUTE),
+    ]);
+    const centre = startOfDaysAgo(NOW, 0) - MINUTE;
+    await site.seedPredictions([{geyserId: 'grand', centre}]);
+
+    const query = {days: 0, slowDays: 30};
+    const whole = await site.visitor.sync(query);
+    expect(idsOf(whole.entries.slice(0, -34))).toEqual(idsOf([older, newer]));
+    expect(whole.predictions).toHaveLength(1);
+    expect(whole.slow).toEqual({
+      from: toIso(startOfDaysAgo(NOW, 30)),
+      except: ['daisy'],
+    });
+
+    const cut = await site.visitor.sync({...query, limit: 35});
+    expect(cut.entries).toHaveLength(35);
+    expect(cut.slow.from).toBe(toIso(newer.time));
+    const full = await site.visitor.sync({...query, limit: 34});
+    expect(full.slow).toBeUndefined();
+
+    expect(
+      await site.request('GET', '/sync', {query: {slowDays: 30}}),
+    ).toMatchObject({status: 422, body: {error: {field: 'slowDays'}}});
   });
 
   test('nothing new is under 1 KB, and a cursor from the future is put right', async () => {

@@ -1,0 +1,32 @@
+import type {Entry} from '../models/entry';
+import type {Eruption} from '../models/eruption';
+import {mergeReports} from './eruptions';
+
+/** Before today, and whole park days, so that no day of the first download is partial. */
+export const RECENT_DAYS = 7;
+/** How far back it goes for slow geysers, whose recent days cannot give their prediction. */
+export const BASIS_DAYS = 30;
+
+/** The standard prediction takes 10. The spare ones cover an eruption whose reports straddle the edge. */
+const ENOUGH_MAJORS = 12;
+/** For most geysers, the latest so many reports settle the question. */
+export const TELLING_REPORTS = 2 * ENOUGH_MAJORS;
+
+export const hasEnoughMajors = (eruptions: Eruption[]): boolean =>
+  eruptions.filter(({type}) => type === 'major').length >= ENOUGH_MAJORS;
+
+/** The geysers whose standard prediction needs nothing before these entries, which are oldest first. */
+export function frequentGeysersIn(entries: readonly Entry[]): string[] {
+  const byGeyser = new Map<string, Entry[]>();
+  for (const entry of entries.filter(({kind}) => kind === 'eruption')) {
+    const reports = byGeyser.get(entry.geyserId) ?? [];
+    byGeyser.set(entry.geyserId, reports);
+    reports.push(entry);
+  }
+  return [...byGeyser].flatMap(([geyserId, reports]) =>
+    hasEnoughMajors(mergeReports(reports.slice(-TELLING_REPORTS))) ||
+    hasEnoughMajors(mergeReports(reports))
+      ? geyserId
+      : [],
+  );
+}
