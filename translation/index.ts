@@ -1,8 +1,7 @@
 // Hermes has no Intl.PluralRules, which i18next needs.
 import 'intl-pluralrules';
 
-import {use as addPlugin} from 'i18next';
-import {initReactI18next} from 'react-i18next';
+import {init} from 'i18next';
 import {findBestLanguageTag} from 'react-native-localize';
 
 import {en} from './resources/en';
@@ -16,10 +15,10 @@ declare module 'i18next' {
   }
 }
 
-/** Picks the phone's preferred language among English and `others`, which are keyed by language tag. */
+/** Picks the phone's preferred language among English and `others`, which are keyed by language tag. It holds until the next launch. */
 export function startTranslation(others: Record<string, Translation>): void {
   const languages = {en, ...others};
-  void addPlugin(initReactI18next).init({
+  void init({
     resources: Object.fromEntries(
       Object.entries(languages).map(([tag, translation]) => [
         tag,

@@ -1,5 +1,5 @@
+import {t} from 'i18next';
 import {type ComponentProps, type ReactElement, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 
 import {IconButton} from '../common/Button';
 import {Field} from '../common/Field';
@@ -7,7 +7,6 @@ import {Field} from '../common/Field';
 type Props = Partial<ComponentProps<typeof Field>>;
 
 export function EmailField(props: Props): ReactElement {
-  const {t} = useTranslation();
   return (
     <Field
       label={t('account.fields.email')}
@@ -26,7 +25,6 @@ export function PasswordField({
   isNew,
   ...props
 }: Props & {isNew?: boolean}): ReactElement {
-  const {t} = useTranslation();
   const [shown, setShown] = useState(false);
   return (
     <Field
@@ -50,7 +48,6 @@ export function PasswordField({
 }
 
 export function CodeField({onChangeText, ...props}: Props): ReactElement {
-  const {t} = useTranslation();
   return (
     <Field
       label={t('account.fields.code')}

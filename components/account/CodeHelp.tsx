@@ -1,5 +1,5 @@
+import {t} from 'i18next';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useStore} from 'zustand';
 
 import {Banner} from '../common/Banner';
@@ -11,7 +11,6 @@ import {useServices} from '../common/useServices';
 
 /** What to do when the mailed code has not come. */
 export function CodeHelp({resend}: {resend(): Promise<void>}): ReactElement {
-  const {t} = useTranslation();
   const isDemo = useStore(useServices().sync.status, ({site}) => site.demo);
   const sending = useAction(async () => {
     await resend();

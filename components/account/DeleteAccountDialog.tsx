@@ -1,5 +1,5 @@
+import {t} from 'i18next';
 import {type ReactElement, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useStore} from 'zustand';
 
 import {Banner} from '../common/Banner';
@@ -18,7 +18,6 @@ export function DeleteAccountDialog({
   unsentCount: count,
   onDismiss,
 }: DeleteAccountDialogProps): ReactElement {
-  const {t} = useTranslation();
   const {account, sync} = useServices();
   const online = useStore(sync.status, status => status.online);
   const expired = useStore(account.session, session => session.expired);

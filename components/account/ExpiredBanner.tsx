@@ -1,5 +1,5 @@
+import {t} from 'i18next';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useStore} from 'zustand';
 
 import {Banner} from '../common/Banner';
@@ -8,7 +8,6 @@ import {useAppNavigation} from '../navigation/useAppNavigation';
 
 /** Shows nothing while the sign-in is valid. */
 export function ExpiredBanner(): ReactElement | null {
-  const {t} = useTranslation();
   const navigation = useAppNavigation();
   const expired = useStore(useServices().account.session, s => s.expired);
   return expired ? (

@@ -1,5 +1,5 @@
+import {t} from 'i18next';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {FlatList, StyleSheet} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useStore} from 'zustand';
@@ -22,7 +22,6 @@ import {useOwnEntries} from './useOwnEntries';
 export function MyEntriesScreen({
   navigation,
 }: StackProps<'MyEntries'>): ReactElement {
-  const {t} = useTranslation();
   const {bottom} = useSafeAreaInsets();
   const {sync, account} = useServices();
   const online = useStore(sync.status, status => status.online);

@@ -1,5 +1,5 @@
+import {t} from 'i18next';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, StyleSheet, View} from 'react-native';
 
 import type {Instant} from '../../models/time';
@@ -28,7 +28,6 @@ export function OwnEntryRow({
   geyserName,
   now,
 }: OwnEntryRowProps): ReactElement {
-  const {t} = useTranslation();
   const {colors} = useTheme();
   const {downloads, reader, sync} = useServices();
   const navigation = useAppNavigation();

@@ -1,5 +1,5 @@
+import {t} from 'i18next';
 import {type ReactElement, useRef, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import type {TextInput} from 'react-native';
 
 import {Button} from '../common/Button';
@@ -18,7 +18,6 @@ interface AddressStepProps {
 }
 
 function AddressStep({email, onSent}: AddressStepProps): ReactElement {
-  const {t} = useTranslation();
   const {account} = useServices();
   const form = useAccountForm({email}, async values => {
     await account.requestReset(values.email);
@@ -44,7 +43,6 @@ interface PasswordStepProps {
 }
 
 function PasswordStep({email, onBack}: PasswordStepProps): ReactElement {
-  const {t} = useTranslation();
   const {account} = useServices();
   const finish = useSignInReturn();
   const passwordRef = useRef<TextInput>(null);

@@ -1,5 +1,5 @@
+import {t} from 'i18next';
 import {type ReactElement, useRef} from 'react';
-import {useTranslation} from 'react-i18next';
 import type {TextInput} from 'react-native';
 import {useStore} from 'zustand';
 
@@ -21,7 +21,6 @@ const isUnconfirmed = (error: unknown): boolean =>
   error instanceof Refusal && error.problems[0].code === 'email_unconfirmed';
 
 export function SignInScreen({navigation}: StackProps<'SignIn'>): ReactElement {
-  const {t} = useTranslation();
   const {account, sync} = useServices();
   const {user, expired} = useStore(account.session);
   const isDemo = useStore(sync.status, ({site}) => site.demo);

@@ -1,5 +1,5 @@
+import {t} from 'i18next';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 
 import {Banner} from '../common/Banner';
 import {ConfirmDialog} from '../common/Dialog';
@@ -16,7 +16,6 @@ export function SignOutDialog({
   unsentCount: count,
   onDismiss,
 }: SignOutDialogProps): ReactElement {
-  const {t} = useTranslation();
   const {account} = useServices();
   const signingOut = useAction(async () => {
     await account.signOut();

@@ -1,5 +1,5 @@
+import {t} from 'i18next';
 import {type ReactElement, useRef} from 'react';
-import {useTranslation} from 'react-i18next';
 import type {TextInput} from 'react-native';
 
 import {Field} from '../common/Field';
@@ -11,7 +11,6 @@ import {AccountFormPage} from './AccountFormPage';
 import {useAccountForm} from './useAccountForm';
 
 export function SignUpScreen({navigation}: StackProps<'SignUp'>): ReactElement {
-  const {t} = useTranslation();
   const {account} = useServices();
   const emailRef = useRef<TextInput>(null);
   const passwordRef = useRef<TextInput>(null);

@@ -1,5 +1,5 @@
+import {t} from 'i18next';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 
 import {Text} from '../common/Text';
 import {useServices} from '../common/useServices';
@@ -14,7 +14,6 @@ export function VerifyEmailScreen({
   route,
 }: StackProps<'VerifyEmail'>): ReactElement {
   const {email} = route.params;
-  const {t} = useTranslation();
   const {account} = useServices();
   const finish = useSignInReturn();
   const form = useAccountForm({code: ''}, async ({code}) => {

@@ -1,5 +1,5 @@
+import {t} from 'i18next';
 import {type ReactElement, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useStore} from 'zustand';
 
@@ -20,7 +20,6 @@ import {ExpiredBanner} from './ExpiredBanner';
 import {SignOutDialog} from './SignOutDialog';
 
 function Invitation(): ReactElement {
-  const {t} = useTranslation();
   const navigation = useAppNavigation();
   return (
     <EmptyState
@@ -41,7 +40,6 @@ function Invitation(): ReactElement {
 }
 
 function Profile({user}: {user: User}): ReactElement {
-  const {t} = useTranslation();
   const styles = useStyles();
   const navigation = useAppNavigation();
   const unsentCount = useUnsentCount();

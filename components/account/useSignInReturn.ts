@@ -1,4 +1,4 @@
-import {useTranslation} from 'react-i18next';
+import {t} from 'i18next';
 
 import {flashSuccess} from '../common/flash';
 import {useServices} from '../common/useServices';
@@ -14,7 +14,6 @@ const SIGN_IN_ROUTES: (keyof StackRoutes)[] = [
 
 /** Greets the user, and closes the sign-in screens to show the one that led to them. */
 export function useSignInReturn(): () => void {
-  const {t} = useTranslation();
   const {account} = useServices();
   const navigation = useAppNavigation();
   return () => {

@@ -1,4 +1,5 @@
 import {useScrollToTop} from '@react-navigation/native';
+import {t} from 'i18next';
 import {
   type ReactElement,
   startTransition,
@@ -8,7 +9,6 @@ import {
   useRef,
   useState,
 } from 'react';
-import {useTranslation} from 'react-i18next';
 import {FlatList, RefreshControl, StyleSheet} from 'react-native';
 
 import type {ParkDay} from '../../models/time';
@@ -52,7 +52,6 @@ export function DayList({
   saved,
   header,
 }: DayListProps): ReactElement {
-  const {t} = useTranslation();
   const {colors} = useTheme();
   const syncNow = useSyncNow();
   const nameOf = useGeyserName();

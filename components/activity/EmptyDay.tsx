@@ -1,5 +1,5 @@
+import {t} from 'i18next';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useStore} from 'zustand';
 
 import {spanOfDay} from '../../rules/parkTime';
@@ -17,7 +17,6 @@ interface MissingDataProps {
 }
 
 function NeverSynced({aboveRows}: {aboveRows?: boolean}): ReactElement {
-  const {t} = useTranslation();
   const {run} = useSyncNow();
   const downloading = useStore(
     useServices().sync.status,
@@ -40,7 +39,6 @@ function NeverSynced({aboveRows}: {aboveRows?: boolean}): ReactElement {
 
 /** For a day that the phone does not hold in full. */
 export function MissingData({log, aboveRows}: MissingDataProps): ReactElement {
-  const {t} = useTranslation();
   const neverSynced = useStore(
     useServices().sync.status,
     ({lastSyncAt}) => lastSyncAt === null,
@@ -63,7 +61,6 @@ interface EmptyDayProps {
 
 /** Only a day that is wholly held may look like a quiet one. */
 export function EmptyDay({log, isToday}: EmptyDayProps): ReactElement {
-  const {t} = useTranslation();
   return log.coverage === 'whole' ? (
     <EmptyState
       icon="binoculars"

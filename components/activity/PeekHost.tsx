@@ -1,3 +1,4 @@
+import {t} from 'i18next';
 import {
   createContext,
   type ReactElement,
@@ -5,7 +6,6 @@ import {
   useEffect,
   useState,
 } from 'react';
-import {useTranslation} from 'react-i18next';
 import {useWindowDimensions, type ViewStyle} from 'react-native';
 import {Portal} from 'react-native-paper';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -85,7 +85,6 @@ function usePlaceBeside(y: number): ViewStyle {
 }
 
 function OpenPeek({peek, onClose}: {peek: Peek; onClose(): void}) {
-  const {t} = useTranslation();
   const navigation = useAppNavigation();
   const place = usePlaceBeside(peek.y);
   const {entryId} = peek;

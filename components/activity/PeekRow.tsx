@@ -1,3 +1,4 @@
+import {t} from 'i18next';
 import {
   type ReactElement,
   type ReactNode,
@@ -5,7 +6,6 @@ import {
   useEffect,
   useMemo,
 } from 'react';
-import {useTranslation} from 'react-i18next';
 import type {StyleProp, ViewStyle} from 'react-native';
 import {
   Gesture,
@@ -32,7 +32,6 @@ export function PeekRow({
   onPress,
   ...row
 }: PeekRowProps): ReactElement {
-  const {t} = useTranslation();
   const peek = useContext(PeekContext);
   const gesture = useMemo(
     () =>

@@ -1,6 +1,5 @@
-import i18next from 'i18next';
+import {t} from 'i18next';
 import {memo} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 
 import {FOREVER, type Instant, type ParkDay} from '../../models/time';
@@ -49,7 +48,7 @@ function momentSeenFrom(day: ParkDay, time: Instant): string {
   const style = ownDay.slice(0, 4) === day.slice(0, 4) ? 'short' : 'full';
   return ownDay === day
     ? clock
-    : i18next.t('common.time.onDay', {day: formatDay(ownDay, style), clock});
+    : t('common.time.onDay', {day: formatDay(ownDay, style), clock});
 }
 
 interface SummaryRowProps {
@@ -65,7 +64,6 @@ export const SummaryRow = memo(function SummaryRow({
   day,
   isToday,
 }: SummaryRowProps) {
-  const {t} = useTranslation();
   const navigation = useAppNavigation();
   const {fontScale} = useWindowDimensions();
   const {geyserId, eruptionCount, noteCount, pendingCount} = summary;

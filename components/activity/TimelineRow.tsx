@@ -1,5 +1,5 @@
+import {t} from 'i18next';
 import {memo} from 'react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import type {ShownEntry} from '../../models/views';
@@ -45,7 +45,6 @@ export const TimelineRow = memo(function TimelineRow({
   name,
   justSaved,
 }: TimelineRowProps) {
-  const {t} = useTranslation();
   const styles = useStyles();
   const navigation = useAppNavigation();
   const {id, durationSec, uncertaintyMin, confirmCount, attachments} = entry;

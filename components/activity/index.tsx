@@ -1,4 +1,5 @@
 import {useQueryClient} from '@tanstack/react-query';
+import {t} from 'i18next';
 import {
   type ReactElement,
   useEffect,
@@ -6,7 +7,6 @@ import {
   useMemo,
   useState,
 } from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 
 import {parkDayOf} from '../../rules/parkTime';
@@ -37,7 +37,6 @@ const DOCK = <ActivityDock />;
 export function ActivityScreen({
   navigation,
 }: TabProps<'Activity'>): ReactElement {
-  const {t} = useTranslation();
   const {logging} = useServices();
   const queries = useQueryClient();
   const choice = useDayChoice();
@@ -80,7 +79,7 @@ export function ActivityScreen({
         />
       </>
     ),
-    [choice, view, t],
+    [choice, view],
   );
 
   useLayoutEffect(() => {
@@ -94,7 +93,7 @@ export function ActivityScreen({
         />
       ),
     });
-  }, [navigation, order, t]);
+  }, [navigation, order]);
 
   return (
     <Screen>

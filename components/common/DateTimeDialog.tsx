@@ -1,5 +1,5 @@
+import {t} from 'i18next';
 import {type ReactElement, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 
 import {clockOfMinute, minuteOfClock} from '../../rules/pickedTime';
 import type {ClockInput, DayInput} from './DateTimeDialogValue';
@@ -14,7 +14,6 @@ type Props = (DayInput | ClockInput) & {
 };
 
 function OpenDialog(props: Props): ReactElement {
-  const {t} = useTranslation();
   const [value, setValue] = useState(
     props.mode === 'date' ? props.value : clockOfMinute(props.value),
   );

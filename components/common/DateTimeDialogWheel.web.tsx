@@ -1,5 +1,5 @@
+import {t} from 'i18next';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 
 import {readTypedClock} from '../../rules/pickedTime';
 import {fonts, sizes, useTheme} from '../../stylesheets';
@@ -13,7 +13,6 @@ export function DateTimeDialogWheel({
   max,
   onChange,
 }: WheelProps): ReactElement {
-  const {t} = useTranslation();
   const isDate = mode === 'date';
   const {colors, dark} = useTheme();
   return (

@@ -1,5 +1,5 @@
+import {t} from 'i18next';
 import {type ReactElement, useMemo, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import type {ParkDay} from '../../models/time';
@@ -47,7 +47,6 @@ export function DayBar({
   choose,
   lastDay = today,
 }: DayBarProps): ReactElement {
-  const {t} = useTranslation();
   const [picking, setPicking] = useState(false);
   const name = nameDay(day, today, 'short');
   const date = formatDay(day, 'full');

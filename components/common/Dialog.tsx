@@ -1,5 +1,5 @@
+import {t} from 'i18next';
 import type {ReactElement, ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 import {
   KeyboardAvoidingView,
   Modal,
@@ -94,7 +94,6 @@ export function ConfirmDialog({
   children,
   ...dialog
 }: ConfirmDialogProps): ReactElement {
-  const {t} = useTranslation();
   return (
     <Dialog
       {...dialog}

@@ -1,6 +1,6 @@
 import type {UseQueryResult} from '@tanstack/react-query';
+import {t} from 'i18next';
 import type {ReactElement, ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, View} from 'react-native';
 
 import {space, themedStyles, useTheme} from '../../stylesheets';
@@ -47,7 +47,6 @@ export function EmptyState({
 
 export function Loading(): ReactElement {
   const styles = useStyles();
-  const {t} = useTranslation();
   const {colors} = useTheme();
   return (
     <View style={styles.centre}>
@@ -62,7 +61,6 @@ export function Loading(): ReactElement {
 
 /** Stands in for a query that has no data: a spinner, or its failure with a way to try again. */
 export function QueryFallback({query}: {query: UseQueryResult}): ReactElement {
-  const {t} = useTranslation();
   return query.isError ? (
     <EmptyState
       icon="database-alert-outline"

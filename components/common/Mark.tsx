@@ -1,5 +1,5 @@
+import {t} from 'i18next';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import type {SyncState} from '../../models/views';
@@ -52,7 +52,6 @@ export function SyncMark({
   state,
   showSynced,
 }: SyncMarkProps): ReactElement | null {
-  const {t} = useTranslation();
   return state === 'synced' && !showSynced ? null : (
     <Mark {...SYNC_LOOKS[state]} label={t(`common.syncState.${state}`)} />
   );

@@ -1,5 +1,5 @@
+import {t} from 'i18next';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useStore} from 'zustand';
 
@@ -27,7 +27,6 @@ export function NotDownloaded({
   partial,
   actionLabel,
 }: NotDownloadedProps): ReactElement {
-  const {t} = useTranslation();
   const {downloads, sync} = useServices();
   const online = useStore(sync.status, status => status.online);
   const {request, state, fraction} = useStore(downloads.status);

@@ -1,5 +1,5 @@
+import {t} from 'i18next';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import Plume from '../../assets/icons/geysers.svg';
@@ -8,7 +8,6 @@ import {Text} from './Text';
 
 /** For the blue of the bars. */
 export function Wordmark({size = 19}: {size?: number}): ReactElement {
-  const {t} = useTranslation();
   const {colors} = useTheme();
   const lettering = {fontSize: size, lineHeight: size * 1.3};
   return (

@@ -1,5 +1,5 @@
+import {t} from 'i18next';
 import {Component, type ReactElement, type ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 
 import {watchUncaughtErrors} from '../../services/device/uncaughtErrors';
 import type {Telemetry} from '../../services/telemetry';
@@ -8,7 +8,6 @@ import {Page} from '../common/Page';
 import {useServices} from '../common/useServices';
 
 function RecoveryScreen({onRestart}: {onRestart(): void}): ReactElement {
-  const {t} = useTranslation();
   return (
     <Page>
       <EmptyState

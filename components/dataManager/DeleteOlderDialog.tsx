@@ -1,5 +1,5 @@
+import {t} from 'i18next';
 import {type ReactElement, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {addMonths, parkMonthOf} from '../../rules/parkTime';
@@ -21,7 +21,6 @@ export function DeleteOlderDialog({
   months,
   onDismiss,
 }: DeleteOlderDialogProps): ReactElement {
-  const {t} = useTranslation();
   const styles = useStyles();
   const now = useNow();
   const [age, setAge] = useState(1);

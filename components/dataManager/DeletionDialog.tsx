@@ -1,5 +1,5 @@
+import {t} from 'i18next';
 import {type ReactElement, type ReactNode, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 
 import type {Deletion} from '../../services/storage/storage';
 import type {MonthUsage} from '../../services/storage/usage';
@@ -28,7 +28,6 @@ export function DeletionDialog({
   onDismiss,
   children,
 }: DeletionDialogProps): ReactElement {
-  const {t} = useTranslation();
   const {storage} = useServices();
   const [outcome, setOutcome] = useState<Deletion | null>(null);
   const going = months.filter(({keptFor}) => keptFor.length === 0);

@@ -1,5 +1,5 @@
+import {t} from 'i18next';
 import {type ReactElement, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import type {Deletion} from '../../services/storage/storage';
@@ -43,7 +43,6 @@ export function DeletionPreview({
   going,
   staying,
 }: DeletionPreviewProps): ReactElement {
-  const {t} = useTranslation();
   const size = formatSize(shownSizeOf(going));
   // If the dialog shrank, the buttons that choose the months would move under the finger.
   const [minHeight, setMinHeight] = useState(0);

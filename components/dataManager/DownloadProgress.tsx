@@ -1,5 +1,5 @@
+import {t} from 'i18next';
 import {type ReactElement, useEffect, useRef} from 'react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useStore} from 'zustand';
 
@@ -17,7 +17,6 @@ import {useServices} from '../common/useServices';
 
 /** The download that is under way or was cut off, wherever it was started. */
 export function DownloadProgress(): ReactElement | null {
-  const {t} = useTranslation();
   const styles = useStyles();
   const {downloads} = useServices();
   const {request, state, fraction, trouble} = useStore(downloads.status);
@@ -33,7 +32,7 @@ export function DownloadProgress(): ReactElement | null {
           ending.current = 'done';
         }
       }),
-    [downloads, t],
+    [downloads],
   );
 
   if (!request) {

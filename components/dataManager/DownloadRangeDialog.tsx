@@ -1,5 +1,5 @@
+import {t} from 'i18next';
 import {type ReactElement, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useStore} from 'zustand';
 
@@ -45,7 +45,6 @@ export function DownloadRangeDialog({
 }: {
   onDismiss(): void;
 }): ReactElement {
-  const {t} = useTranslation();
   const {downloads, sync} = useServices();
   const online = useStore(sync.status, status => status.online);
   const today = useToday();

@@ -1,5 +1,5 @@
+import {t} from 'i18next';
 import {memo, type ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import type {ParkMonth} from '../../models/time';
@@ -29,7 +29,6 @@ export const MonthRow = memo(function MonthRow({
   onComplete,
   onDelete,
 }: MonthRowProps): ReactElement {
-  const {t} = useTranslation();
   const styles = useStyles();
   const name = formatMonth(month);
   const isWhole = coverage === 'whole';

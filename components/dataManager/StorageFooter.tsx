@@ -1,5 +1,5 @@
+import {t} from 'i18next';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useStore} from 'zustand';
 
@@ -17,7 +17,6 @@ export function StorageFooter({
 }: {
   usage: StorageUsage;
 }): ReactElement {
-  const {t} = useTranslation();
   const styles = useStyles();
   const site = useStore(useServices().sync.status, status => status.site);
   const entryCount = months.reduce((sum, month) => sum + month.entryCount, 0);

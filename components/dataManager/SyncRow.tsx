@@ -1,5 +1,5 @@
+import {t} from 'i18next';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useStore} from 'zustand';
 
@@ -15,7 +15,6 @@ import {useSyncNow} from '../common/useSyncNow';
 
 /** When the phone last synced, what stands in the way now, and the button to sync. */
 export function SyncRow(): ReactElement {
-  const {t} = useTranslation();
   const {status} = useServices().sync;
   const lastSyncAt = useStore(status, state => state.lastSyncAt);
   const obstacle = useStore(status, state =>

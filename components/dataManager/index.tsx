@@ -1,3 +1,4 @@
+import {t} from 'i18next';
 import {
   type ReactElement,
   useCallback,
@@ -5,7 +6,6 @@ import {
   useMemo,
   useState,
 } from 'react';
-import {useTranslation} from 'react-i18next';
 import {FlatList, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useStore} from 'zustand';
@@ -35,7 +35,6 @@ type OpenDialog =
   {name: 'download' | 'older'} | {name: 'month'; month: ParkMonth};
 
 export function DataManagerScreen(): ReactElement {
-  const {t} = useTranslation();
   const {bottom} = useSafeAreaInsets();
   const {downloads} = useServices();
   // Measuring reads every row, which after each page would take longer than the download.
@@ -93,7 +92,7 @@ export function DataManagerScreen(): ReactElement {
         </View>
       </>
     ),
-    [t, usage],
+    [usage],
   );
 
   return (

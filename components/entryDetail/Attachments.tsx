@@ -1,5 +1,5 @@
+import {t} from 'i18next';
 import {type ReactElement, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Image, Linking, ScrollView, StyleSheet, View} from 'react-native';
 import {useStore} from 'zustand';
 
@@ -21,7 +21,6 @@ interface TileProps {
 }
 
 function Tile({attachment: {url, provider}, place}: TileProps): ReactElement {
-  const {t} = useTranslation();
   const styles = useStyles();
   const navigation = useAppNavigation();
   const online = useStore(useServices().sync.status, status => status.online);
@@ -69,7 +68,6 @@ function Tile({attachment: {url, provider}, place}: TileProps): ReactElement {
 }
 
 export function Attachments({entry}: {entry: Entry}): ReactElement | null {
-  const {t} = useTranslation();
   const styles = useStyles();
   const attachments = attachmentsOf(entry).filter(({url}) => providerOf(url));
   return attachments.length === 0 ? null : (

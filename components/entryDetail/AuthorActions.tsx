@@ -1,5 +1,5 @@
+import {t} from 'i18next';
 import {type ReactElement, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import type {Entry} from '../../models/entry';
@@ -20,7 +20,6 @@ export function AuthorActions({
   entry,
   onDeleted,
 }: AuthorActionsProps): ReactElement {
-  const {t} = useTranslation();
   const {journal} = useServices();
   const navigation = useAppNavigation();
   const [asking, setAsking] = useState(false);

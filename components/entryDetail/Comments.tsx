@@ -1,5 +1,5 @@
+import {t} from 'i18next';
 import {type ReactElement, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import type {EntryDetail} from '../../models/views';
@@ -28,7 +28,6 @@ export function Comments({
   draft,
   onDraftChange,
 }: CommentsProps): ReactElement {
-  const {t} = useTranslation();
   const styles = useStyles();
   const {journal, newId} = useServices();
   const now = useNow();

@@ -1,5 +1,5 @@
+import {t} from 'i18next';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import {parkClockOf} from '../../rules/parkTime';
@@ -30,37 +30,41 @@ export function EntryFacts({
   record: {entry, sincePrevious},
   withTime,
 }: EntryFactsProps): ReactElement {
-  const {t} = useTranslation(undefined, {keyPrefix: 'entry.facts'});
   return (
     <View style={styles.grid}>
       {withTime && (
         <Fact
-          label={t('time')}
+          label={t('entry.facts.time')}
           value={[parkClockOf(entry.time), ...timeCaptionsOf(entry)].join(' ')}
         />
       )}
-      <Fact label={t('type')} value={typeOf(entry)} />
+      <Fact label={t('entry.facts.type')} value={typeOf(entry)} />
       {entry.kind === 'eruption' && (
         <Fact
-          label={t('duration')}
+          label={t('entry.facts.duration')}
           value={
             entry.durationSec
               ? formatDuration(entry.durationSec)
-              : t('notTimed')
+              : t('entry.facts.notTimed')
           }
         />
       )}
-      <Fact label={t('observer')} value={observerOf(entry)} />
-      <Fact label={t('confirmations')} value={String(entry.confirmCount)} />
+      <Fact label={t('entry.facts.observer')} value={observerOf(entry)} />
       <Fact
-        label={t('sincePrevious')}
+        label={t('entry.facts.confirmations')}
+        value={String(entry.confirmCount)}
+      />
+      <Fact
+        label={t('entry.facts.sincePrevious')}
         value={
-          sincePrevious === null ? t('unknown') : formatLength(sincePrevious)
+          sincePrevious === null
+            ? t('entry.facts.unknown')
+            : formatLength(sincePrevious)
         }
       />
       {!withTime && (
         <View accessible style={styles.fact}>
-          <Text variant="label">{t('status')}</Text>
+          <Text variant="label">{t('entry.facts.status')}</Text>
           <View style={styles.marks}>
             <StatusMark status={entry.status} />
             <SyncMark state={entry.syncState} showSynced />
@@ -68,7 +72,7 @@ export function EntryFacts({
         </View>
       )}
       {!withTime && entry.flagCount > 0 && (
-        <Fact label={t('flags')} value={String(entry.flagCount)} />
+        <Fact label={t('entry.facts.flags')} value={String(entry.flagCount)} />
       )}
     </View>
   );

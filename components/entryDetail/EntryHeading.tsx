@@ -1,5 +1,5 @@
+import {t} from 'i18next';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import type {Entry} from '../../models/entry';
@@ -15,7 +15,6 @@ import {useAppNavigation} from '../navigation/useAppNavigation';
 import {timeCaptionsOf} from './entryWords';
 
 export function EntryHeading({entry}: {entry: Entry}): ReactElement {
-  const {t} = useTranslation();
   const styles = useStyles();
   const navigation = useAppNavigation();
   const {geyserId} = entry;

@@ -1,5 +1,5 @@
+import {t} from 'i18next';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 
 import type {ShownEntry} from '../../models/views';
 import {entryIdOf} from '../../models/writes';
@@ -10,7 +10,6 @@ import {FailedNotice} from './FailedNotice';
 
 /** Says why an entry is hidden or flagged, and why the server refused it or a change to it. */
 export function EntryNotices({entry}: {entry: ShownEntry}): ReactElement {
-  const {t} = useTranslation();
   const refusal = useLocalQuery(['entryRefusal', entry.id], async ({queue}) => {
     const item = (await queue.list()).find(
       ({write, error}) =>

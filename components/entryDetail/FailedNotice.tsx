@@ -1,12 +1,11 @@
+import {t} from 'i18next';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 
 import {Banner} from '../common/Banner';
 import {useAppNavigation} from '../navigation/useAppNavigation';
 
 /** Stands beside a refused write, and leads to its reason. */
 export function FailedNotice({text}: {text: string}): ReactElement {
-  const {t} = useTranslation();
   const navigation = useAppNavigation();
   return (
     <Banner

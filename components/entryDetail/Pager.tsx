@@ -1,5 +1,5 @@
+import {t} from 'i18next';
 import {type ReactElement, type ReactNode, useMemo} from 'react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Gesture, GestureDetector} from 'react-native-gesture-handler';
 import Animated, {
@@ -29,7 +29,6 @@ interface PagerProps {
 
 /** Moves through the day's entries, by a swipe or by its buttons. */
 export function Pager({entry, onTurn, children}: PagerProps): ReactElement {
-  const {t} = useTranslation();
   const styles = useStyles();
   const entries = useDayLog(parkDayOf(entry.time)).data?.entries ?? [];
   const index = entries.findIndex(({id}) => id === entry.id);

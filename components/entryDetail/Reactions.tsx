@@ -1,5 +1,5 @@
+import {t} from 'i18next';
 import {type ReactElement, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import type {EntryDetail} from '../../models/views';
@@ -26,7 +26,6 @@ export function Reactions({
   detail: {entry, ownReaction},
   userId,
 }: ReactionsProps): ReactElement {
-  const {t} = useTranslation();
   const {journal} = useServices();
   const [flagging, setFlagging] = useState(false);
   const [reason, setReason] = useState('');
@@ -100,7 +99,6 @@ export function Reactions({
 
 /** A visitor's Confirm and Flag store nothing. They only offer to sign in. */
 export function LockedReactions(): ReactElement {
-  const {t} = useTranslation();
   const navigation = useAppNavigation();
   const [prompting, setPrompting] = useState(false);
 

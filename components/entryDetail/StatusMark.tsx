@@ -1,5 +1,5 @@
+import {t} from 'i18next';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 
 import type {EntryStatus} from '../../models/entry';
 import {Mark} from '../common/Mark';
@@ -11,6 +11,5 @@ const LOOKS = {
 } as const;
 
 export function StatusMark({status}: {status: EntryStatus}): ReactElement {
-  const {t} = useTranslation();
   return <Mark {...LOOKS[status]} label={t(`common.status.${status}`)} />;
 }

@@ -1,6 +1,6 @@
 import {usePreventRemove} from '@react-navigation/native';
+import {t} from 'i18next';
 import {type ReactElement, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useStore} from 'zustand';
 
 import {ConfirmDialog} from '../common/Dialog';
@@ -25,7 +25,6 @@ export function EntryDetailScreen({
   navigation,
   route,
 }: StackProps<'EntryDetail'>): ReactElement {
-  const {t} = useTranslation();
   const user = useStore(useServices().account.session, now => now.user);
   const query = useEntry(route.params.entryId);
   const record = query.data;

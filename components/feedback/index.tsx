@@ -2,8 +2,8 @@ import {
   type NavigationAction,
   usePreventRemove,
 } from '@react-navigation/native';
+import {t} from 'i18next';
 import {type ReactElement, useEffect, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 
 import {appBuild, describeDevice} from '../../services/device/deviceInfo';
@@ -20,7 +20,6 @@ import type {StackProps} from '../navigation/routes';
 export function FeedbackScreen({
   navigation,
 }: StackProps<'Feedback'>): ReactElement {
-  const {t} = useTranslation();
   const {journal, newId, sync} = useServices();
   const [id] = useState(newId);
   const [text, setText] = useState('');

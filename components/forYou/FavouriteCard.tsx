@@ -1,5 +1,5 @@
+import {t} from 'i18next';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import {space} from '../../stylesheets';
@@ -17,7 +17,6 @@ import {NextEruption} from '../predictions/NextEruption';
 const NOTES_TO_READ = 10;
 
 function LatestNote({geyserId}: {geyserId: string}): ReactElement {
-  const {t} = useTranslation();
   const now = useNow();
   const notes = useLocalQuery(
     ['latestNotes', geyserId],

@@ -1,5 +1,5 @@
+import {t} from 'i18next';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {FlatList, RefreshControl, StyleSheet, View} from 'react-native';
 
 import {isPhoneOnParkTime, startOfDay} from '../../rules/parkTime';
@@ -16,7 +16,6 @@ import type {TabProps} from '../navigation/routes';
 import {FavouriteCard} from './FavouriteCard';
 
 export function ForYouScreen({navigation}: TabProps<'ForYou'>): ReactElement {
-  const {t} = useTranslation();
   const favourites = useFavourites();
   const nameOf = useGeyserName();
   const today = useToday();

@@ -1,5 +1,5 @@
+import {t} from 'i18next';
 import {type ReactElement, useMemo, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {type GestureResponderEvent, View} from 'react-native';
 
 import type {Instant} from '../../models/time';
@@ -28,7 +28,6 @@ function Legend({
   layout: ChartLayout;
   measure: Measure;
 }): ReactElement {
-  const {t} = useTranslation();
   const styles = useStyles();
   const {spots, isSmoothed, missing} = layout;
   const keys: [isShown: boolean, IconName, Tone, string][] = [
@@ -64,7 +63,6 @@ function Legend({
 }
 
 function Readout({point}: {point: SeriesPoint}): ReactElement {
-  const {t} = useTranslation();
   const styles = useStyles();
   const now = useNow();
   const length = point.value === null ? null : lengthWords(point.value);
@@ -94,7 +92,6 @@ interface ChartProps {
 
 /** A point for each eruption. A touch, or the buttons below, moves the crosshair. */
 export function Chart({history, measure}: ChartProps): ReactElement {
-  const {t} = useTranslation();
   const styles = useStyles();
   const [width, setWidth] = useState(WIDTH_UNTIL_MEASURED);
   const [chosenTime, setChosenTime] = useState<Instant | null>(null);

@@ -1,5 +1,5 @@
+import {t} from 'i18next';
 import {memo, type ReactElement, useId} from 'react';
-import {useTranslation} from 'react-i18next';
 import Svg, {
   Defs,
   G,
@@ -48,7 +48,6 @@ export const ChartDrawing = memo(function ChartDrawing({
   layout,
   width,
 }: ChartDrawingProps): ReactElement {
-  const {t} = useTranslation();
   const {colors} = useTheme();
   const fillId = `fill${useId().replace(/\W/g, '')}`;
   const right = width - CHART.right;

@@ -1,5 +1,5 @@
+import {t} from 'i18next';
 import {type ReactElement, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import type {RangeHistory} from '../../services/predictions/history';
@@ -23,7 +23,6 @@ interface ChartSectionProps {
 }
 
 function ChartSection({history, measure}: ChartSectionProps): ReactElement {
-  const {t} = useTranslation();
   const styles = useStyles();
   const {points, figures} = history[measure];
   return (
@@ -55,7 +54,6 @@ function ChartSection({history, measure}: ChartSectionProps): ReactElement {
 }
 
 export function GeyserHistory({geyserId}: {geyserId: string}): ReactElement {
-  const {t} = useTranslation();
   const styles = useStyles();
   const today = useToday();
   const [days, setDays] = useState(RANGES[0]);

@@ -1,5 +1,5 @@
+import {t} from 'i18next';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import type {Tally} from '../../models/forecast';
@@ -26,7 +26,6 @@ const isTelling = (tally?: Tally | null): tally is Tally =>
   (tally?.cases ?? 0) >= FEWEST_CASES;
 
 function RecordLine({tally}: {tally?: Tally | null}): ReactElement | null {
-  const {t} = useTranslation();
   return isTelling(tally) ? (
     <View style={styles.record}>
       <Icon name="bullseye-arrow" tone="quiet" size={18} />
@@ -50,7 +49,6 @@ export function GeyserPredictions({
 }: {
   geyserId: string;
 }): ReactElement {
-  const {t} = useTranslation();
   const now = useNow();
   const outlook = useOutlook(geyserId, now);
   const record = useLocalQuery(

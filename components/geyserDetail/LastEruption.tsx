@@ -1,6 +1,6 @@
 import type {UseQueryResult} from '@tanstack/react-query';
+import {t} from 'i18next';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import type {SpacedEruption} from '../../models/eruption';
@@ -23,7 +23,6 @@ export const useLatestEruptions = (
   );
 
 export function LastEruption({geyserId}: {geyserId: string}): ReactElement {
-  const {t} = useTranslation();
   const now = useNow();
   const eruptions = useLatestEruptions(geyserId).data;
   const last = eruptions?.[0];

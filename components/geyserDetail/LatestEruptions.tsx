@@ -1,5 +1,5 @@
+import {t} from 'i18next';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import type {SpacedEruption} from '../../models/eruption';
@@ -22,7 +22,6 @@ interface EruptionRowProps {
 }
 
 function EruptionRow({eruption, now}: EruptionRowProps): ReactElement {
-  const {t} = useTranslation();
   const navigation = useAppNavigation();
   const {time, type, durationSec, uncertaintyMin, interval, reportIds} =
     eruption;
@@ -56,7 +55,6 @@ function EruptionRow({eruption, now}: EruptionRowProps): ReactElement {
 }
 
 export function LatestEruptions({geyserId}: {geyserId: string}): ReactElement {
-  const {t} = useTranslation();
   const now = useNow();
   const query = useLatestEruptions(geyserId);
   if (!query.data) {

@@ -1,5 +1,5 @@
+import {t} from 'i18next';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import {isPhoneOnParkTime, startOfDay} from '../../rules/parkTime';
@@ -22,7 +22,6 @@ export function GeyserDetailScreen({
   navigation,
   route,
 }: StackProps<'GeyserDetail'>): ReactElement {
-  const {t} = useTranslation();
   const {geyserId} = route.params;
   const today = useToday();
   const geysers = useGeysers();

@@ -1,6 +1,6 @@
 import type {UseQueryResult} from '@tanstack/react-query';
+import {t} from 'i18next';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 
 import type {Geyser} from '../../models/geyser';
 import {IconButton} from '../common/Button';
@@ -13,7 +13,6 @@ export const useFavourites = (): UseQueryResult<string[]> =>
   useLocalQuery(['favourites'], ({favourites}) => favourites.list());
 
 export function StarButton({geyser}: {geyser: Geyser}): ReactElement {
-  const {t} = useTranslation();
   const {favourites} = useServices();
   const isStarred = useFavourites().data?.includes(geyser.id) ?? false;
   const toggle = useAction(() => favourites.set(geyser.id, !isStarred));

@@ -1,5 +1,5 @@
+import {t} from 'i18next';
 import {type ReactElement, useMemo, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {SectionList, StyleSheet, View} from 'react-native';
 import {useStore} from 'zustand';
 
@@ -23,7 +23,6 @@ const MAX_QUERY_LENGTH = 80;
 
 /** Says when a geyser last erupted. A blank keeps the row's height until that is known. */
 function useLastEruptionWords(): (geyserId: string) => string {
-  const {t} = useTranslation();
   const now = useNow();
   const forecasts = useForecasts(now).data;
   const noReports = useStore(useServices().sync.status, ({lastSyncAt}) =>
@@ -43,7 +42,6 @@ function useLastEruptionWords(): (geyserId: string) => string {
 }
 
 export function GeysersScreen(): ReactElement {
-  const {t} = useTranslation();
   const geysers = useGeysers();
   const detailOf = useLastEruptionWords();
   const [query, setQuery] = useState('');

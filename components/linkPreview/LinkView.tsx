@@ -1,5 +1,5 @@
+import {t} from 'i18next';
 import {type ReactElement, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {WebView} from 'react-native-webview';
 
@@ -18,7 +18,6 @@ const renderLoading = (): ReactElement => (
 
 /** The page gets no header and no bridge to the app, and cannot lead off the allowed sites. */
 export function LinkView({url}: {url: string}): ReactElement {
-  const {t} = useTranslation();
   const [hasFailed, setHasFailed] = useState(false);
   const [wasStopped, setWasStopped] = useState(false);
   const fail = (): void => setHasFailed(true);

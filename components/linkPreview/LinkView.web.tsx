@@ -1,11 +1,10 @@
+import {t} from 'i18next';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 
 import {EmptyState} from '../common/EmptyState';
 
 /** The allowed sites forbid framing, and a page cannot tell that a frame was refused. */
 export function LinkView(): ReactElement {
-  const {t} = useTranslation();
   return (
     <EmptyState
       icon="tab-plus"

@@ -1,5 +1,5 @@
+import {t} from 'i18next';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Linking, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useStore} from 'zustand';
@@ -20,7 +20,6 @@ export function LinkPreviewScreen({
 }: StackProps<'LinkPreview'>): ReactElement {
   const {url} = route.params;
   const styles = useStyles();
-  const {t} = useTranslation();
   const {bottom} = useSafeAreaInsets();
   const isOnline = useStore(useServices().sync.status, status => status.online);
   const open = useAction(() => Linking.openURL(url));

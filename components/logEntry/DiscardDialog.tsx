@@ -1,5 +1,5 @@
+import {t} from 'i18next';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 
 import type {Draft} from '../../models/draft';
 import {timeOf} from '../../rules/drafts';
@@ -19,7 +19,6 @@ export function DiscardDialog({
   onDismiss,
   onDiscarded,
 }: DiscardDialogProps): ReactElement {
-  const {t} = useTranslation();
   const {logging} = useServices();
   const time = formatMoment(timeOf(draft), useNow());
   const words = draft.purpose.is === 'new' ? 'discard' : 'discardChanges';

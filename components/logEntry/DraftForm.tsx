@@ -1,5 +1,5 @@
+import {t} from 'i18next';
 import {memo, type ReactElement, useLayoutEffect, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useStore} from 'zustand';
 
 import type {Draft} from '../../models/draft';
@@ -48,7 +48,6 @@ export const DraftForm = memo(function DraftForm({
   choices,
   notice,
 }: DraftFormProps): ReactElement {
-  const {t} = useTranslation();
   const {account, logging} = useServices();
   const navigation = useAppNavigation();
   const now = useNow();

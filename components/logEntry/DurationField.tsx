@@ -1,5 +1,5 @@
+import {t} from 'i18next';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 
 import type {Draft} from '../../models/draft';
 import {fieldsOf} from '../../rules/drafts';
@@ -20,7 +20,6 @@ export function DurationField({
   error,
   onChange,
 }: DurationFieldProps): ReactElement {
-  const {t} = useTranslation();
   const navigation = useAppNavigation();
   const {durationSec} = fieldsOf(draft);
   const running = isRunning(draft.stopwatch);

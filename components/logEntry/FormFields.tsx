@@ -1,5 +1,5 @@
+import {t} from 'i18next';
 import {memo, type ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 
 import type {Draft, EntryForm} from '../../models/draft';
 import {ENTRY_KINDS, ERUPTION_TYPES} from '../../models/entry';
@@ -26,7 +26,6 @@ export const FormFields = memo(function FormFields({
   errorFor,
   clear,
 }: FormFieldsProps): ReactElement {
-  const {t} = useTranslation();
   const {logging} = useServices();
   const {form} = draft;
   const isEruption = form.kind === 'eruption';

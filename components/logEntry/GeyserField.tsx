@@ -1,5 +1,5 @@
+import {t} from 'i18next';
 import {type ReactElement, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 
 import {Labelled} from '../common/Field';
 import {GeyserPicker} from './GeyserPicker';
@@ -20,7 +20,6 @@ export function GeyserField({
   error,
   onChange,
 }: GeyserFieldProps): ReactElement {
-  const {t} = useTranslation();
   const suggestions = useSuggestions(choices.geysers);
   const [openedUnnamed] = useState(!value);
 

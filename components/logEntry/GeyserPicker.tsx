@@ -1,5 +1,5 @@
+import {t} from 'i18next';
 import {type ReactElement, useMemo, useRef, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Platform, StyleSheet, View} from 'react-native';
 import {Dropdown, type IDropdownRef} from 'react-native-element-dropdown';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -46,7 +46,6 @@ export function GeyserPicker({
   isWrong,
   onChoose,
 }: GeyserPickerProps): ReactElement {
-  const {t} = useTranslation();
   const {colors} = useTheme();
   const styles = useStyles();
   const frame = usePickerFrame(isWrong);

@@ -1,5 +1,5 @@
+import {t} from 'i18next';
 import {type ReactElement, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 
 import {LIMITS} from '../../rules/validation';
 import {Button, IconButton} from '../common/Button';
@@ -17,7 +17,6 @@ export function LinkFields({
   errorFor,
   onChange,
 }: LinkFieldsProps): ReactElement {
-  const {t} = useTranslation();
   const [addedIndex, setAddedIndex] = useState<number>();
   return (
     <>

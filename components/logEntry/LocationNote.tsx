@@ -1,5 +1,5 @@
+import {t} from 'i18next';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {
   type StyleProp,
   useWindowDimensions,
@@ -74,7 +74,6 @@ export function LocationNote({
   suggestions,
   style,
 }: LocationNoteProps): ReactElement {
-  const {t} = useTranslation();
   const styles = useStyles();
   const {fontScale} = useWindowDimensions();
   const height = NOTE_HEIGHT * Math.min(Math.max(1, fontScale), LARGEST_TEXT);

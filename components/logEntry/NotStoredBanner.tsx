@@ -1,5 +1,5 @@
+import {t} from 'i18next';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useStore} from 'zustand';
 
 import {Banner} from '../common/Banner';
@@ -11,7 +11,6 @@ export function NotStoredBanner({
 }: {
   flush?: boolean;
 }): ReactElement | null {
-  const {t} = useTranslation();
   const isStored = useStore(
     useServices().logging.store,
     state => state.isStored,

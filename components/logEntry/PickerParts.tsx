@@ -1,5 +1,5 @@
+import {t} from 'i18next';
 import {type ReactElement, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
@@ -26,7 +26,6 @@ export function PickerHeader({
   onSearch,
   onClose,
 }: PickerHeaderProps): ReactElement {
-  const {t} = useTranslation();
   const styles = useStyles();
   const {top} = useSafeAreaInsets();
   return (

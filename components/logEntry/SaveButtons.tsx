@@ -1,5 +1,5 @@
+import {t} from 'i18next';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useStore} from 'zustand';
 
@@ -22,7 +22,6 @@ export function SaveButtons({
   busy,
   onSave,
 }: SaveButtonsProps): ReactElement {
-  const {t} = useTranslation();
   const {account, logging, now} = useServices();
   const navigation = useAppNavigation();
   const isVisitor = useStore(account.session, ({user}) => user === null);

@@ -1,5 +1,5 @@
+import {t} from 'i18next';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {sizes, space, themedStyles} from '../../stylesheets';
@@ -22,7 +22,6 @@ export function SuggestionGrid({
   chosenId,
   onChoose,
 }: SuggestionGridProps): ReactElement {
-  const {t} = useTranslation();
   const styles = useStyles();
   const {reason, items} = suggestions.shown;
   if (reason === 'alphabetical') {

@@ -1,5 +1,5 @@
+import {t} from 'i18next';
 import {type ReactElement, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import {type Instant, MINUTE} from '../../models/time';
@@ -29,7 +29,6 @@ export function WhenField({
   error,
   onChange,
 }: WhenFieldProps): ReactElement {
-  const {t} = useTranslation();
   const services = useServices();
   const now = useNow();
   const [picking, setPicking] = useState<'date' | 'time' | null>(null);

@@ -1,5 +1,5 @@
+import {t} from 'i18next';
 import {type ReactElement, useEffect, useLayoutEffect, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useStore} from 'zustand';
 
 import type {Draft} from '../../models/draft';
@@ -45,7 +45,6 @@ export function LogEntryScreen({
   navigation,
   route,
 }: StackProps<'LogEntry'>): ReactElement {
-  const {t} = useTranslation();
   const {logging} = useServices();
   const now = useNow();
   const [request, setRequest] = useState<DraftRequest>({
@@ -61,7 +60,7 @@ export function LogEntryScreen({
     if (opened && !isNew) {
       navigation.setOptions({title: t('logging.editTitle')});
     }
-  }, [opened, isNew, navigation, t]);
+  }, [opened, isNew, navigation]);
 
   if (opened === null) {
     return (

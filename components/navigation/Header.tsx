@@ -1,6 +1,6 @@
 import type {NativeStackHeaderProps} from '@react-navigation/native-stack';
+import {t} from 'i18next';
 import {memo, type ReactElement, type ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useStore} from 'zustand';
@@ -20,7 +20,6 @@ interface BarProps {
 }
 
 function Bar({left, right, children}: BarProps): ReactElement {
-  const {t} = useTranslation();
   const styles = useStyles();
   const {top} = useSafeAreaInsets();
   const demo = useStore(useServices().sync.status, ({site}) => site.demo);
@@ -74,7 +73,6 @@ export function StackHeader({
   navigation,
   options,
 }: NativeStackHeaderProps): ReactElement {
-  const {t} = useTranslation();
   const slidUp = options.animation === 'slide_from_bottom';
   return (
     <Bar

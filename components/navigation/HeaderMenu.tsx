@@ -1,5 +1,5 @@
+import {t} from 'i18next';
 import {type ReactElement, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useWindowDimensions} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useStore} from 'zustand';
@@ -18,7 +18,6 @@ const ITEMS = [
 ] as const;
 
 function OpenMenu({onDismiss}: {onDismiss(): void}): ReactElement {
-  const {t} = useTranslation();
   const navigation = useAppNavigation();
   const {top} = useSafeAreaInsets();
   const {width} = useWindowDimensions();
@@ -50,7 +49,6 @@ function OpenMenu({onDismiss}: {onDismiss(): void}): ReactElement {
 }
 
 export function HeaderMenu(): ReactElement {
-  const {t} = useTranslation();
   const [open, setOpen] = useState(false);
   return (
     <>

@@ -3,8 +3,8 @@ import {
   NavigationContainer,
   useNavigationContainerRef,
 } from '@react-navigation/native';
+import {t} from 'i18next';
 import {type ReactElement, useEffect, useRef} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useStore} from 'zustand';
 
 import type {Services} from '../../services/createServices';
@@ -25,7 +25,6 @@ interface NavigationProps {
 }
 
 function Navigation({initialState}: NavigationProps): ReactElement {
-  const {t} = useTranslation();
   const {dark} = useTheme();
   const services = useServices();
   const onboarded = useStore(services.settings.store, now => now.onboarded);

@@ -1,5 +1,5 @@
+import {t} from 'i18next';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, View} from 'react-native';
 import {useStore} from 'zustand';
 
@@ -15,7 +15,6 @@ import {useAppNavigation} from './useAppNavigation';
 const MOST_SHOWN = 99;
 
 export function SyncButton(): ReactElement {
-  const {t} = useTranslation();
   const styles = useStyles();
   const {colors} = useTheme();
   const online = useStore(useServices().sync.status, now => now.online);
@@ -41,7 +40,6 @@ export function SyncButton(): ReactElement {
 
 /** How many writes have not reached the server. It leads to the list of them. */
 export function UploadCount(): ReactElement | null {
-  const {t} = useTranslation();
   const styles = useStyles();
   const navigation = useAppNavigation();
   const {data} = useLocalQuery(['uploadCounts'], ({queue}) => queue.counts());

@@ -1,6 +1,6 @@
 import type {BottomTabBarProps} from '@react-navigation/bottom-tabs';
+import {t} from 'i18next';
 import {memo, type ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import Activity from '../../assets/icons/activity.svg';
@@ -23,7 +23,6 @@ interface TabProps {
 }
 
 const Tab = memo(function Tab({name, routeKey, active, navigation}: TabProps) {
-  const {t} = useTranslation();
   const styles = useStyles();
   const {colors} = useTheme();
   const Drawing = ICONS[name];

@@ -1,5 +1,5 @@
+import {t} from 'i18next';
 import {type ReactElement, useEffect} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useStore} from 'zustand';
 
 import {Button} from '../common/Button';
@@ -13,7 +13,6 @@ import {Fountain} from './Fountain';
 const STEPS = ['recent', 'history'] as const;
 
 export function FirstDownload({onDone}: {onDone(): void}): ReactElement {
-  const {t} = useTranslation();
   const {sync} = useServices();
   const {online, running, progress, trouble, lastSyncAt} = useStore(
     sync.status,

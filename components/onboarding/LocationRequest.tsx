@@ -1,5 +1,5 @@
+import {t} from 'i18next';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 
 import {requestLocationAccess} from '../../services/device/location';
 import {Button} from '../common/Button';
@@ -13,20 +13,27 @@ const POINTS = [
 ] as const;
 
 export function LocationRequest({onDone}: {onDone(): void}): ReactElement {
-  const {t} = useTranslation(undefined, {keyPrefix: 'onboarding.location'});
   const ask = useAction(() => requestLocationAccess().finally(onDone));
   return (
     <IntroPage
-      title={t('title')}
+      title={t('onboarding.location.title')}
       points={POINTS.map(({key, icon}) => ({
         icon,
-        title: t(`${key}.title`),
-        text: t(`${key}.text`),
+        title: t(`onboarding.location.${key}.title`),
+        text: t(`onboarding.location.${key}.text`),
       }))}
       actions={
         <>
-          <Button label={t('allow')} busy={ask.busy} onPress={ask.run} />
-          <Button kind="plain" label={t('skip')} onPress={onDone} />
+          <Button
+            label={t('onboarding.location.allow')}
+            busy={ask.busy}
+            onPress={ask.run}
+          />
+          <Button
+            kind="plain"
+            label={t('onboarding.location.skip')}
+            onPress={onDone}
+          />
         </>
       }
     />

@@ -1,5 +1,5 @@
+import {t} from 'i18next';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 
 import {StartupError} from '../../services/device/startupError';
 import {Button} from '../common/Button';
@@ -22,7 +22,6 @@ export function StartupFailure({
   error,
   onRetry,
 }: StartupFailureProps): ReactElement {
-  const {t} = useTranslation();
   const reason = error instanceof StartupError ? error.reason : 'unknown';
   return (
     <BluePage

@@ -1,5 +1,5 @@
+import {t} from 'i18next';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useStore} from 'zustand';
 
 import type {Settings} from '../../models/settings';
@@ -26,33 +26,49 @@ export function Welcome({
   onDownload,
   onSkip,
 }: WelcomeProps): ReactElement {
-  const {t} = useTranslation(undefined, {keyPrefix: 'onboarding.welcome'});
   const {settings, sync} = useServices();
   const {analyticsOn, crashOn} = useStore(settings.store);
   const online = useStore(sync.status, status => status.online);
   return (
     <IntroPage
-      title={t('title')}
+      title={t('onboarding.welcome.title')}
       points={POINTS.map(({key, icon}) => ({
         icon,
-        title: t(`${key}.title`),
-        text: t(`${key}.text`),
+        title: t(`onboarding.welcome.${key}.title`),
+        text: t(`onboarding.welcome.${key}.text`),
       }))}
       actions={
         <>
-          {!online && <Banner kind="warning" text={t('noConnection')} />}
-          <Button icon="download" label={t('download')} onPress={onDownload} />
-          <Button kind="plain" label={t('skip')} onPress={onSkip} />
+          {!online && (
+            <Banner
+              kind="warning"
+              text={t('onboarding.welcome.noConnection')}
+            />
+          )}
+          <Button
+            icon="download"
+            label={t('onboarding.welcome.download')}
+            onPress={onDownload}
+          />
+          <Button
+            kind="plain"
+            label={t('onboarding.welcome.skip')}
+            onPress={onSkip}
+          />
         </>
       }>
-      <Banner flush icon="shield-check-outline" text={t('privacy')} />
+      <Banner
+        flush
+        icon="shield-check-outline"
+        text={t('onboarding.welcome.privacy')}
+      />
       <SwitchRow
-        title={t('analytics')}
+        title={t('onboarding.welcome.analytics')}
         value={analyticsOn}
         onChange={on => onChange({analyticsOn: on})}
       />
       <SwitchRow
-        title={t('crashes')}
+        title={t('onboarding.welcome.crashes')}
         value={crashOn}
         onChange={on => onChange({crashOn: on})}
       />

@@ -1,5 +1,5 @@
+import {t} from 'i18next';
 import {type ReactElement, useEffect, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {BackHandler, Platform} from 'react-native';
 
 import type {Settings} from '../../models/settings';
@@ -12,7 +12,6 @@ import {Welcome} from './Welcome';
 type Step = 'welcome' | 'download' | 'location';
 
 export function OnboardingScreen(): ReactElement {
-  const {t} = useTranslation();
   const {settings} = useServices();
   const [step, setStep] = useState<Step>('welcome');
 

@@ -1,5 +1,5 @@
+import {t} from 'i18next';
 import type {ReactElement, ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import type {Phase} from '../../models/forecast';
@@ -47,7 +47,6 @@ export function EstimateRow({
   children,
   ...row
 }: EstimateRowProps): ReactElement {
-  const {t} = useTranslation();
   const {phase, centre} = estimate;
   const live = phase && isLive({phase});
   const dayName = phase && otherDayName(centre, now);

@@ -1,5 +1,5 @@
+import {t} from 'i18next';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 
 import type {Outlook} from '../../models/forecast';
@@ -23,7 +23,6 @@ interface FiguresProps {
 }
 
 function Figures({outlook, now}: FiguresProps): ReactElement {
-  const {t} = useTranslation();
   const {fontScale} = useWindowDimensions();
   const {next, standard} = outlook;
   if (!next) {

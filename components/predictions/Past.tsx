@@ -1,5 +1,5 @@
+import {t} from 'i18next';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 
 import {tallyOf} from '../../rules/predictions/outcomes';
 import {forecastPeriod} from '../../services/predictions';
@@ -14,7 +14,6 @@ import {useRowFrame} from './useRowFrame';
 
 /** What was predicted for a past day, or for today so far (latest first), and what happened. */
 export function Past({day, header}: DayListProps): ReactElement {
-  const {t} = useTranslation();
   const now = useNow();
   const frameOf = useRowFrame(now);
   const isToday = now < day.to;

@@ -1,5 +1,5 @@
+import {t} from 'i18next';
 import {type ReactElement, type ReactNode, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {RefreshControl, SectionList, StyleSheet, View} from 'react-native';
 
 import type {Prediction} from '../../models/prediction';
@@ -31,7 +31,6 @@ export function SourceList({
   sections = [],
   children,
 }: SourceListProps): ReactElement {
-  const {t} = useTranslation();
   const sync = useSyncNow();
   const [folded, setFolded] = useState<Partial<Record<Source, boolean>>>({});
   return (

@@ -1,5 +1,5 @@
+import {t} from 'i18next';
 import type {ReactElement, ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 
 import type {Span} from '../../models/time';
 import {boardFor} from '../../rules/predictions/board';
@@ -21,7 +21,6 @@ export interface DayListProps {
 
 /** What is still to come today, or on a later day. */
 export function Upcoming({day, header}: DayListProps): ReactElement {
-  const {t} = useTranslation();
   const navigation = useAppNavigation();
   const sync = useSyncNow();
   const now = useNow();

@@ -1,5 +1,5 @@
+import {t} from 'i18next';
 import {type ReactElement, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 
 import {addDays, spanOfDay} from '../../rules/parkTime';
@@ -17,7 +17,6 @@ const DAYS_AHEAD = 15;
 const VIEWS = ['next', 'earlier'] as const;
 
 export function PredictionsScreen(): ReactElement {
-  const {t} = useTranslation();
   const choice = useDayChoice();
   const [view, setView] = useState<(typeof VIEWS)[number]>('next');
   const {day, today} = choice;

@@ -1,5 +1,5 @@
+import {t} from 'i18next';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import type {
@@ -35,7 +35,6 @@ export function AdjustedLine({
   adjusted,
   writeMoment,
 }: AdjustedLineProps): ReactElement {
-  const {t} = useTranslation();
   if (adjusted === 'too_old') {
     return <Text variant="detail">{t('predictions.tooOld')}</Text>;
   }
@@ -56,7 +55,6 @@ export function ParkRow({
   prediction,
   ...frame
 }: RowFrame & {prediction: Phased<Prediction>}): ReactElement {
-  const {t} = useTranslation();
   return (
     <EstimateRow
       estimate={prediction}
@@ -79,7 +77,6 @@ export function AppRow({
   outlook,
   ...frame
 }: RowFrame & {outlook: Outlook}): ReactElement {
-  const {t} = useTranslation();
   const {geyserId, standard, adjusted, lastEruption} = outlook;
   const {title, now, onPress} = frame;
   if (standard) {
@@ -116,7 +113,6 @@ export function AppRow({
 }
 
 function OutcomeMark({outcome}: {outcome: Outcome}): ReactElement {
-  const {t} = useTranslation();
   if (outcome.eruptedAt === null) {
     const label = t('predictions.outcome.none');
     return <Mark icon="eye-off-outline" tone="quiet" label={label} />;

@@ -1,5 +1,5 @@
+import {t} from 'i18next';
 import {type ReactElement, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import type {ApiError} from '../../models/problem';
@@ -31,7 +31,6 @@ export function FailedItem({
   error,
   words,
 }: FailedItemProps): ReactElement {
-  const {t} = useTranslation();
   const styles = useStyles();
   const {queue} = useServices();
   const navigation = useAppNavigation();

@@ -1,5 +1,5 @@
+import {t} from 'i18next';
 import {type ReactElement, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import type {Entry} from '../../models/entry';
@@ -21,7 +21,6 @@ const MOST_LISTED = 5;
 
 /** Offers to send again the entries that a restored server lacks. */
 export function LostEntries({entries}: {entries: Entry[]}): ReactElement {
-  const {t} = useTranslation();
   const styles = useStyles();
   const {queue} = useServices();
   const nameOf = useGeyserName();

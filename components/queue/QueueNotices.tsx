@@ -1,5 +1,5 @@
+import {t} from 'i18next';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 
 import {ExpiredBanner} from '../account/ExpiredBanner';
 import {Banner} from '../common/Banner';
@@ -8,7 +8,6 @@ import {useLostEntries} from './useQueue';
 
 /** What keeps the user's work from the server until they act. */
 export function QueueNotices(): ReactElement {
-  const {t} = useTranslation();
   const navigation = useAppNavigation();
   const count = useLostEntries().length;
   return (

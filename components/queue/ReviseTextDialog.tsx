@@ -1,5 +1,5 @@
+import {t} from 'i18next';
 import {type ReactElement, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 
 import type {Write} from '../../models/writes';
 import {textOf} from '../../rules/recovery';
@@ -24,7 +24,6 @@ export function ReviseTextDialog({
   visible,
   onClose,
 }: ReviseTextDialogProps): ReactElement {
-  const {t} = useTranslation();
   const {queue} = useServices();
   const [text, setText] = useState(textOf(write) ?? '');
   const field = write.op === 'react' ? 'reason' : 'text';

@@ -1,5 +1,5 @@
+import {t} from 'i18next';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 
 import {joinParts} from '../common/joinParts';
 import {LinkRow} from '../common/Row';
@@ -8,7 +8,6 @@ import {useAppNavigation} from '../navigation/useAppNavigation';
 
 /** The count of unsent writes, which leads to their list. */
 export function UploadsRow(): ReactElement {
-  const {t} = useTranslation();
   const navigation = useAppNavigation();
   const {data} = useLocalQuery(['uploadCounts'], ({queue}) => queue.counts());
   const counts = joinParts(

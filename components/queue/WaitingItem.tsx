@@ -1,5 +1,5 @@
+import {t} from 'i18next';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import type {QueueItem, WaitReason} from '../../models/views';
@@ -26,7 +26,6 @@ interface WaitingItemProps {
 }
 
 export function WaitingItem({item, words}: WaitingItemProps): ReactElement {
-  const {t} = useTranslation();
   const navigation = useAppNavigation();
   const {write, waitsFor} = item;
   const entryId = write.op !== 'delete' && words.about && entryIdOf(write);

@@ -1,5 +1,5 @@
+import {t} from 'i18next';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {SectionList, StyleSheet} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useStore} from 'zustand';
@@ -23,7 +23,6 @@ import {useLostEntries, useQueue} from './useQueue';
 import {WaitingItem} from './WaitingItem';
 
 function NothingQueued(): ReactElement {
-  const {t} = useTranslation();
   const user = useStore(useServices().account.session, state => state.user);
   return (
     <EmptyState
@@ -35,7 +34,6 @@ function NothingQueued(): ReactElement {
 }
 
 export function QueueScreen(): ReactElement {
-  const {t} = useTranslation();
   const {bottom} = useSafeAreaInsets();
   const nameOf = useGeyserName();
   const now = useNow();

@@ -1,5 +1,5 @@
+import {t} from 'i18next';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Linking} from 'react-native';
 
 import {recommendApp, storeUrl} from '../../services/device/recommend';
@@ -9,7 +9,6 @@ import {useAction} from '../common/useAction';
 import {useAppNavigation} from '../navigation/useAppNavigation';
 
 export function HelpSection(): ReactElement {
-  const {t} = useTranslation();
   const navigation = useAppNavigation();
   const rate = useAction(async () => storeUrl && Linking.openURL(storeUrl));
   const recommend = useAction(async () => {

@@ -1,5 +1,5 @@
+import {t} from 'i18next';
 import {type ReactElement, useEffect, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Linking} from 'react-native';
 
 import {
@@ -16,7 +16,6 @@ import {Inset} from './Inset';
 import {useSetting} from './useSetting';
 
 function ReminderControls({reminder}: {reminder: DailyReminder}): ReactElement {
-  const {t} = useTranslation();
   const [isOn, setIsOn] = useSetting('reminderOn');
   const [isBlocked, setIsBlocked] = useState(false);
   const isInFront = useIsInFront();
@@ -62,7 +61,6 @@ function ReminderControls({reminder}: {reminder: DailyReminder}): ReactElement {
 }
 
 export function ReminderSection(): ReactElement {
-  const {t} = useTranslation();
   return (
     <>
       <SectionHeader title={t('settings.reminder.title')} />

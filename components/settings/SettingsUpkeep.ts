@@ -1,5 +1,5 @@
+import {t} from 'i18next';
 import {useEffect} from 'react';
-import {useTranslation} from 'react-i18next';
 
 import {DAY} from '../../models/time';
 import {nextAtPhoneClock} from '../../rules/phoneClock';
@@ -32,7 +32,6 @@ function useSunPositionUpkeep(isInFront: boolean): void {
 
 /** Android repeats every 24 hours, so the reminder is set afresh to follow a change of time zone. */
 function useReminderUpkeep(isInFront: boolean): void {
-  const {t} = useTranslation();
   const {now, telemetry} = useServices();
   const [isOn] = useSetting('reminderOn');
   const [time] = useSetting('reminderTime');
@@ -49,7 +48,7 @@ function useReminderUpkeep(isInFront: boolean): void {
         })
       : dailyReminder.cancel();
     change.catch((error: unknown) => telemetry.crashed(error, false));
-  }, [isInFront, isOn, time, now, t, telemetry]);
+  }, [isInFront, isOn, time, now, telemetry]);
 }
 
 /** Keeps the device in step with the settings, whenever they change or the app comes to the front. */

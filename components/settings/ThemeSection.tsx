@@ -1,5 +1,5 @@
+import {t} from 'i18next';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 
 import {THEMES} from '../../models/settings';
 import {sunDayAt} from '../../rules/night';
@@ -13,7 +13,6 @@ import {Inset} from './Inset';
 import {useSetting} from './useSetting';
 
 function NightRule(): ReactElement {
-  const {t} = useTranslation();
   const [position] = useSetting('sunPosition');
   const now = useNow();
   const day = position ? sunDayAt(now, position) : 'fixed';
@@ -30,7 +29,6 @@ function NightRule(): ReactElement {
 }
 
 export function ThemeSection(): ReactElement {
-  const {t} = useTranslation();
   const [theme, setTheme] = useSetting('theme');
   return (
     <>

@@ -1,5 +1,5 @@
+import {t} from 'i18next';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useStore} from 'zustand';
 
 import {STARTER_CATALOGUE_CREDIT} from '../../models/starterCatalogue';
@@ -15,7 +15,6 @@ import {ThemeSection} from './ThemeSection';
 import {useSetting} from './useSetting';
 
 function PrivacySection(): ReactElement {
-  const {t} = useTranslation();
   const [analyticsOn, setAnalyticsOn] = useSetting('analyticsOn');
   const [crashOn, setCrashOn] = useSetting('crashOn');
   return (
@@ -41,7 +40,6 @@ function PrivacySection(): ReactElement {
 }
 
 function AboutSection(): ReactElement {
-  const {t} = useTranslation();
   const {sync} = useServices();
   const credits = useStore(sync.status, status => status.site.credits);
   return (

@@ -1,4 +1,4 @@
-import {useTranslation} from 'react-i18next';
+import {t} from 'i18next';
 import {useStore} from 'zustand';
 
 import type {Settings} from '../../models/settings';
@@ -9,7 +9,6 @@ import {useServices} from '../common/useServices';
 export function useSetting<Key extends keyof Settings>(
   key: Key,
 ): [Settings[Key], (value: Settings[Key]) => void] {
-  const {t} = useTranslation();
   const {settings} = useServices();
   return [
     useStore(settings.store, state => state[key]),

@@ -1,5 +1,5 @@
+import {t} from 'i18next';
 import {memo, type ReactElement, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {ScrollView, useWindowDimensions, View} from 'react-native';
 import {useStore} from 'zustand';
 
@@ -29,7 +29,6 @@ function unfinished(drafts: readonly Draft[]): Draft[] {
 const LARGEST_TEXT = 1.15;
 
 const BeginButtons = memo(function BeginButtons() {
-  const {t} = useTranslation();
   const styles = useStyles();
   const {logging} = useServices();
   const navigation = useAppNavigation();

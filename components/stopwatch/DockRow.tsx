@@ -1,5 +1,5 @@
+import {t} from 'i18next';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import type {Draft} from '../../models/draft';
@@ -38,7 +38,6 @@ export function DockRow({
   onOpen,
   onDiscard,
 }: DockRowProps): ReactElement {
-  const {t} = useTranslation();
   const styles = useStyles();
   const {logging} = useServices();
   const geyserName = useGeyserName();

@@ -1,5 +1,5 @@
+import {t} from 'i18next';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import type {TextProps} from 'react-native';
 
 import {isForgotten, stopwatchFace} from '../../rules/stopwatch';
@@ -10,7 +10,6 @@ export function Face({
   seconds,
   ...rest
 }: {seconds: number} & TextProps): ReactElement {
-  const {t} = useTranslation();
   return (
     <Text role="timer" variant="figure" numberOfLines={1} {...rest}>
       {isForgotten(seconds)

@@ -1,5 +1,5 @@
+import {t} from 'i18next';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import type {Stopwatch} from '../../models/draft';
@@ -26,7 +26,6 @@ export function StopwatchBar({
   draftId,
   stopwatch,
 }: StopwatchBarProps): ReactElement {
-  const {t} = useTranslation();
   const styles = useStyles();
   const {logging} = useServices();
   const navigation = useAppNavigation();

@@ -1,5 +1,5 @@
+import {t} from 'i18next';
 import {type ReactElement, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useStore} from 'zustand';
 
@@ -24,7 +24,6 @@ export function StopwatchScreen({
   navigation,
   route,
 }: StackProps<'Stopwatch'>): ReactElement {
-  const {t} = useTranslation();
   const styles = useStyles();
   const {logging} = useServices();
   const now = useNow();

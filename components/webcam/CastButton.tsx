@@ -1,5 +1,5 @@
+import {t} from 'i18next';
 import {type ReactElement, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {AccessibilityInfo} from 'react-native';
 
 import {castService} from '../../services/device/cast';
@@ -7,7 +7,6 @@ import {Banner} from '../common/Banner';
 import {Button} from '../common/Button';
 
 export function CastButton(): ReactElement {
-  const {t} = useTranslation();
   const [advice, setAdvice] = useState<string | null>(null);
 
   async function cast(): Promise<void> {

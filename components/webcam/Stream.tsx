@@ -1,5 +1,5 @@
+import {t} from 'i18next';
 import {type ReactElement, useEffect, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, StyleSheet, View} from 'react-native';
 
 import {darkTheme, sizes} from '../../stylesheets';
@@ -13,7 +13,6 @@ type StreamState = 'loading' | 'playing' | 'unreachable' | 'failed';
 
 /** One attempt to play. It asks for the address afresh, and stops when it is unmounted. */
 export function Stream({onRetry}: {onRetry(): void}): ReactElement {
-  const {t} = useTranslation();
   const {webcam} = useServices();
   const [url, setUrl] = useState<string | null>();
   const [state, setState] = useState<StreamState>('loading');

@@ -1,6 +1,6 @@
 import {useIsFocused} from '@react-navigation/native';
+import {t} from 'i18next';
 import {type ReactElement, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useStore} from 'zustand';
 
 import {EmptyState} from '../common/EmptyState';
@@ -11,7 +11,6 @@ import {useServices} from '../common/useServices';
 import {Stream} from './Stream';
 
 export function WebcamScreen(): ReactElement {
-  const {t} = useTranslation();
   const isOnline = useStore(useServices().sync.status, status => status.online);
   const isFocused = useIsFocused();
   const isInFront = useIsInFront();
