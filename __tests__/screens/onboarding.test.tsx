@@ -2,6 +2,8 @@ import {act, fireEvent, screen} from '@testing-library/react-native';
 import {BackHandler, PermissionsAndroid, Platform} from 'react-native';
 import Geolocation from 'react-native-geolocation-service';
 
+import {DAY, MINUTE} from '../../models/time';
+import {SMALL_PAGE} from '../../services/sync/ranges';
 import {renderApp} from '../support/renderApp';
 import {worldForEachTest} from '../support/world';
 
@@ -14,7 +16,11 @@ const press = async (name: string) => {
 
 it('fetches nothing unasked, downloads in steps, and then asks for location', async () => {
   const {world} = current;
-  await world.server.seedEntries([{geyserId: 'plume'}]);
+  // More of a slow geyser's history than the first page has room for.
+  const earlier = Array.from({length: SMALL_PAGE}, (_, index) => ({
+    time: world.now() - 9 * DAY - index * MINUTE,
+  }));
+  await world.server.seedEntries([{geyserId: 'plume'}, ...earlier]);
   const phone = await world.phone({synced: false});
   const prompt =
     Platform.OS === 'android'
