@@ -1,5 +1,7 @@
+import {STARTER_CATALOGUE} from '../models/starterCatalogue';
 import {DAY, HOUR, MINUTE} from '../models/time';
 import {expect, START_TIME, test} from './support';
+import {logEruption, timelineRows} from './support/logging';
 
 test('a hover and a long press show an entry’s popup, and a tap opens it', async ({
   device,
@@ -129,4 +131,41 @@ test('an entry saved for hours ago is scrolled into view', async ({
   await expect(row).toBeInViewport({ratio: 0.9});
   await device.button('Uploads: 1 pending').click();
   await expect(page.getByRole('heading', {name: 'Uploads'})).toBeVisible();
+});
+
+test('closing the form leaves the list as it was, and each save starts the Timeline at its entry', async ({
+  device,
+  page,
+  server,
+}) => {
+  await server.seedEntries(
+    STARTER_CATALOGUE.map(({id}, index) => ({
+      geyserId: id,
+      time: START_TIME - (index + 1) * 6 * MINUTE,
+    })),
+  );
+  await device.onboard();
+  await device.signIn();
+  await device.goOffline();
+  const list = page.getByTestId('day-list').filter({visible: true});
+  const scrollDown = async () => {
+    await expect(list.getByRole('button').nth(16)).toBeAttached();
+    await list.evaluate(element => (element.scrollTop = 300));
+  };
+
+  await scrollDown();
+  await device.button('Erupting now').click();
+  await device.button('Close').click();
+  await expect(device.text(/^Since /)).toBeVisible();
+  await expect(list).toHaveJSProperty('scrollTop', 300);
+  await expect(page.getByRole('radio', {name: 'Summary'})).toBeChecked();
+  await device.expectAccessible();
+
+  for (const name of ['Grand', 'Daisy', 'Castle']) {
+    await logEruption(device, name);
+    await expect(
+      timelineRows(device, name).filter({hasText: 'Pending'}),
+    ).toBeInViewport({ratio: 0.9});
+    await scrollDown();
+  }
 });

@@ -1,4 +1,5 @@
 import {useScrollToTop} from '@react-navigation/native';
+import type {UseQueryResult} from '@tanstack/react-query';
 import {t} from 'i18next';
 import {
   type ReactElement,
@@ -11,17 +12,16 @@ import {
 } from 'react';
 import {FlatList, RefreshControl, StyleSheet} from 'react-native';
 
-import type {ParkDay} from '../../models/time';
 import {space, useTheme} from '../../stylesheets';
 import {QueryFallback} from '../common/EmptyState';
 import {joinParts} from '../common/joinParts';
 import {Text} from '../common/Text';
 import {useGeyserName, useGeysers} from '../common/useGeysers';
 import {useSyncNow} from '../common/useSyncNow';
+import {DayHeader, type DayHeaderProps} from './DayHeader';
 import {EmptyDay, MissingData} from './EmptyDay';
 import {
   type DayRow,
-  type DayView,
   isEntry,
   keyOfRow,
   type Order,
@@ -30,36 +30,36 @@ import {
 } from './rows';
 import {SummaryRow} from './SummaryRow';
 import {TimelineRow} from './TimelineRow';
-import {useDayLog} from './useDayLog';
-import {type Saved, useScrollToSaved} from './useScrollToSaved';
+import type {DayLog} from './useDayLog';
+import {useScrollToSaved} from './useScrollToSaved';
 
 const FIRST_ROWS = 7;
 
-interface DayListProps {
-  day: ParkDay;
-  today: ParkDay;
-  view: DayView;
+interface DayListProps extends DayHeaderProps {
+  query: UseQueryResult<DayLog>;
   order: Order;
-  saved: Saved | null;
-  header: ReactElement;
+  /** The entry to mark and to bring into view. */
+  savedId?: string;
 }
 
 export function DayList({
-  day,
-  today,
+  query,
+  choice,
   view,
   order,
-  saved,
-  header,
+  savedId,
+  onView,
 }: DayListProps): ReactElement {
   const {colors} = useTheme();
   const syncNow = useSyncNow();
   const nameOf = useGeyserName();
   const catalogue = useGeysers();
-  const query = useDayLog(day);
-  const log = catalogue && query.data;
+  const {today} = choice;
+  // Read on every render, since a query reports changes only to the fields that were read.
+  const {data} = query;
+  const log = catalogue && data;
   // The day before stays on screen until the chosen one has been read.
-  const shownDay = log?.day ?? day;
+  const shownDay = log?.day ?? today;
   const isToday = shownDay === today;
 
   const allRows = useMemo(() => {
@@ -80,7 +80,7 @@ export function DayList({
 
   const list = useRef<FlatList<DayRow>>(null);
   useScrollToTop(list);
-  const scrolling = useScrollToSaved(list, rows, saved);
+  const scrolling = useScrollToSaved(list, rows, savedId);
 
   const renderRow = useCallback(
     ({item}: {item: DayRow}) =>
@@ -88,7 +88,7 @@ export function DayList({
         <TimelineRow
           entry={item}
           name={nameOf(item.geyserId)}
-          justSaved={item.id === saved?.entryId}
+          justSaved={item.id === savedId}
         />
       ) : (
         <SummaryRow
@@ -98,7 +98,7 @@ export function DayList({
           isToday={isToday}
         />
       ),
-    [nameOf, saved, shownDay, isToday],
+    [nameOf, savedId, shownDay, isToday],
   );
 
   return (
@@ -124,7 +124,7 @@ export function DayList({
       }
       ListHeaderComponent={
         <>
-          {header}
+          <DayHeader {...{choice, view, onView}} />
           {log && log.coverage !== 'whole' && rows.length > 0 && (
             <MissingData log={log} aboveRows />
           )}

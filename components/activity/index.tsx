@@ -1,29 +1,21 @@
 import {useQueryClient} from '@tanstack/react-query';
 import {t} from 'i18next';
-import {
-  type ReactElement,
-  useEffect,
-  useLayoutEffect,
-  useMemo,
-  useState,
-} from 'react';
-import {StyleSheet} from 'react-native';
+import {type ReactElement, useEffect, useLayoutEffect, useState} from 'react';
+import {useStore} from 'zustand';
 
 import {parkDayOf} from '../../rules/parkTime';
-import {space} from '../../stylesheets';
 import {IconButton} from '../common/Button';
-import {DayBar, useDayChoice} from '../common/DayBar';
+import {useDayChoice} from '../common/DayBar';
 import {Screen} from '../common/Page';
-import {Segmented} from '../common/Segmented';
 import {useServices} from '../common/useServices';
+import {WithStandby} from '../common/WithStandby';
 import type {TabProps} from '../navigation/routes';
 import {ActivityDock} from '../stopwatch/ActivityDock';
 import {DayList} from './DayList';
 import {Notices} from './Notices';
 import {PeekHost} from './PeekHost';
 import {type DayView, type Order, OTHER_ORDER} from './rows';
-import {showSavedEntry} from './useDayLog';
-import type {Saved} from './useScrollToSaved';
+import {showSavedEntry, useDayLog} from './useDayLog';
 
 const SORT_ICONS = {
   newest: 'sort-clock-ascending-outline',
@@ -40,9 +32,11 @@ export function ActivityScreen({
   const {logging} = useServices();
   const queries = useQueryClient();
   const choice = useDayChoice();
+  const query = useDayLog(choice.day);
+  const isLogging = useStore(logging.store, ({drafts}) => drafts.length > 0);
   const [view, setView] = useState<DayView>('summary');
   const [newestFirst, setNewestFirst] = useState(true);
-  const [saved, setSaved] = useState<Saved | null>(null);
+  const [saved, setSaved] = useState<{count: number; id?: string}>({count: 0});
   const order: Order = newestFirst ? 'newest' : OTHER_ORDER[view];
 
   const {choose} = choice;
@@ -53,7 +47,7 @@ export function ActivityScreen({
         choose(parkDayOf(entry.time));
         setView('timeline');
         setNewestFirst(true);
-        setSaved({entryId: entry.id});
+        setSaved(({count}) => ({count: count + 1, id: entry.id}));
         // Jumping to the present tab would render all the navigators again.
         const {routes, index} = navigation.getState();
         if (routes[index].name !== 'Activity') {
@@ -61,25 +55,6 @@ export function ActivityScreen({
         }
       }),
     [logging, queries, choose, navigation],
-  );
-
-  const header = useMemo(
-    () => (
-      <>
-        <DayBar {...choice} />
-        <Segmented
-          label={t('activity.view')}
-          options={[
-            {value: 'summary', label: t('activity.summary')},
-            {value: 'timeline', label: t('activity.timeline')},
-          ]}
-          value={view}
-          onChange={(chosen: DayView) => setView(chosen)}
-          style={styles.views}
-        />
-      </>
-    ),
-    [choice, view],
   );
 
   useLayoutEffect(() => {
@@ -95,21 +70,21 @@ export function ActivityScreen({
     });
   }, [navigation, order]);
 
+  const list = {query, choice, onView: setView};
   return (
     <Screen>
       <Notices today={choice.today} />
       <PeekHost>
-        <DayList
-          day={choice.day}
-          today={choice.today}
-          {...{view, order, saved, header}}
-        />
+        <WithStandby
+          takeovers={saved.count}
+          standby={
+            // A save leads to a fresh Timeline, so that is drawn while the form is filled in.
+            isLogging && <DayList {...list} view="timeline" order="newest" />
+          }>
+          <DayList {...list} view={view} order={order} savedId={saved.id} />
+        </WithStandby>
       </PeekHost>
       {DOCK}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  views: {marginHorizontal: space.edge, marginBottom: space.xs},
-});

@@ -18,39 +18,22 @@ export interface DayLog {
   /** Oldest first. */
   entries: ShownEntry[];
   geysers: GeyserDay[];
-  /** `entries`, and those within `REPORT_REACH` of the day. */
-  around: ShownEntry[];
 }
 
 const keyOf = (day: ParkDay) => ['dayLog', day];
 
-function dayLogOf(
-  day: ParkDay,
-  around: ShownEntry[],
-  coverage: Coverage,
-): DayLog {
-  const span = spanOfDay(day);
-  return {
-    day,
-    coverage,
-    around,
-    entries: around.filter(({time}) => contains(span, time)),
-    geysers: summariseDay(around, span),
-  };
-}
-
-/** Puts a committed entry into its day at once. The day is still read again when it comes into view. */
+/** Puts a committed entry into its day's timeline at once. The summary follows when the day is read again. */
 export function showSavedEntry(client: QueryClient, entry: ShownEntry): void {
   const queryKey = keyOf(parkDayOf(entry.time));
   client.setQueryData<DayLog>(
     queryKey,
     log =>
-      log &&
-      dayLogOf(
-        log.day,
-        [...log.around.filter(({id}) => id !== entry.id), entry].sort(byTime),
-        log.coverage,
-      ),
+      log && {
+        ...log,
+        entries: [...log.entries.filter(({id}) => id !== entry.id), entry].sort(
+          byTime,
+        ),
+      },
   );
   void client.invalidateQueries({queryKey});
 }
@@ -67,7 +50,12 @@ export const useDayLog = (day: ParkDay): UseQueryResult<DayLog> =>
         }),
         reader.coverage(span),
       ]);
-      return dayLogOf(day, around, coverage);
+      return {
+        day,
+        coverage,
+        entries: around.filter(({time}) => contains(span, time)),
+        geysers: summariseDay(around, span),
+      };
     },
     {keepPrevious: true},
   );

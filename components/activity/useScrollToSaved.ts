@@ -3,11 +3,6 @@ import type {FlatList, FlatListProps} from 'react-native';
 
 import {type DayRow, keyOfRow} from './rows';
 
-/** A new object for each save, so that the list scrolls again when one entry is saved twice. */
-export interface Saved {
-  entryId: string;
-}
-
 const ROWS_IN_VIEW = 2;
 const AIM_EVERY_MS = 60;
 /** The row has come to rest once it has been laid out for this many aims in a row. */
@@ -18,25 +13,22 @@ type Scrolling = Pick<
   'onScrollToIndexFailed' | 'onScrollBeginDrag'
 >;
 
-/** Brings the entry that was just saved into view, once, as soon as it is among the rows. */
+/** Brings the entry that was just saved into view, once, as soon as it is among the rows. Each save has a new list. */
 export function useScrollToSaved(
   list: RefObject<FlatList<DayRow> | null>,
   rows: DayRow[],
-  saved: Saved | null,
+  savedId: string | undefined,
 ): Scrolling {
-  const shown = useRef<Saved | null>(null);
+  const isShown = useRef(false);
   const steadyAims = useRef(0);
-  const index = saved
-    ? rows.findIndex(row => keyOfRow(row) === saved.entryId)
-    : -1;
+  const index = rows.findIndex(row => keyOfRow(row) === savedId);
 
   useEffect(() => {
-    if (index < 0 || shown.current === saved) {
+    if (index < 0 || isShown.current) {
       return undefined;
     }
     if (index < ROWS_IN_VIEW) {
-      shown.current = saved;
-      list.current?.scrollToOffset({offset: 0, animated: false});
+      isShown.current = true;
       return undefined;
     }
     // Rows differ in height, so one far down moves until those before it have been laid out.
@@ -50,12 +42,12 @@ export function useScrollToSaved(
         });
       } else {
         // Only now, since reading the day again can move the row on the way.
-        shown.current = saved;
+        isShown.current = true;
         clearInterval(timer);
       }
     }, AIM_EVERY_MS);
     return () => clearInterval(timer);
-  }, [list, index, saved]);
+  }, [list, index]);
 
   return useMemo(
     () => ({
