@@ -18,10 +18,11 @@ test('sign-up keeps what was typed, confirms the email, and a forgotten password
   await device.openFromMenu('Account');
   await device.button('Sign in').click();
   await device.expectAccessible();
+  await device.field('Email').fill(email);
   await device.button('Create an account').click();
   await expect(device.text('Your real name is public')).toBeVisible();
   await device.field('Full name').fill('Observer A');
-  await device.field('Email').fill(email);
+  await expect(device.field('Email')).toHaveValue(email);
   await device.field('Password').fill('short');
   await device.button('Create account').click();
   await expect(

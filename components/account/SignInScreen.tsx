@@ -77,7 +77,9 @@ export function SignInScreen({navigation}: StackProps<'SignIn'>): ReactElement {
       <Button
         kind="secondary"
         label={t('account.signIn.signUp')}
-        onPress={() => navigation.navigate('SignUp')}
+        onPress={() =>
+          navigation.navigate('SignUp', {email: form.values.email})
+        }
       />
     </AccountFormPage>
   );

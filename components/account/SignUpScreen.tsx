@@ -10,12 +10,15 @@ import {EmailField, PasswordField} from './AccountFields';
 import {AccountFormPage} from './AccountFormPage';
 import {useAccountForm} from './useAccountForm';
 
-export function SignUpScreen({navigation}: StackProps<'SignUp'>): ReactElement {
+export function SignUpScreen({
+  navigation,
+  route,
+}: StackProps<'SignUp'>): ReactElement {
   const {account} = useServices();
   const emailRef = useRef<TextInput>(null);
   const passwordRef = useRef<TextInput>(null);
   const form = useAccountForm(
-    {fullName: '', email: '', password: ''},
+    {fullName: '', email: route.params?.email ?? '', password: ''},
     async values => {
       await account.signUp(values);
       navigation.navigate('VerifyEmail', {email: values.email.trim()});

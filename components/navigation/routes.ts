@@ -29,7 +29,7 @@ export type StackRoutes = {
     | undefined;
   Stopwatch: {stopwatchId?: string} | undefined;
   SignIn: undefined;
-  SignUp: undefined;
+  SignUp: {email?: string} | undefined;
   VerifyEmail: {email: string};
   ResetPassword: {email?: string} | undefined;
   Account: undefined;
