@@ -15,6 +15,7 @@ import {createStore} from 'zustand/vanilla';
 import {sizes, space} from '../../stylesheets';
 import {Button} from '../common/Button';
 import {Popover, Tooltip} from '../common/Popover';
+import {useIsTextLarge} from '../common/useIsTextLarge';
 import {useAppNavigation} from '../navigation/useAppNavigation';
 import {EntryPeek} from './EntryPeek';
 
@@ -74,7 +75,10 @@ export const PeekContext = createContext<ReturnType<
 function usePlaceBeside(y: number): ViewStyle {
   const window = useWindowDimensions();
   const insets = useSafeAreaInsets();
-  const width = Math.min(WIDTH, window.width - 2 * space.edge);
+  const width = Math.min(
+    WIDTH * window.fontScale,
+    window.width - 2 * space.edge,
+  );
   const across = {width, left: (window.width - width) / 2};
   if (y > window.height / 2) {
     const bottom = window.height - y + space.edge;
@@ -86,7 +90,8 @@ function usePlaceBeside(y: number): ViewStyle {
 
 function OpenPeek({peek, onClose}: {peek: Peek; onClose(): void}) {
   const navigation = useAppNavigation();
-  const place = usePlaceBeside(peek.y);
+  // Large text needs the screen's whole height.
+  const place = usePlaceBeside(useIsTextLarge() ? 0 : peek.y);
   const {entryId} = peek;
   return peek.pinned ? (
     <Popover label={t('activity.quickLook')} place={place} onDismiss={onClose}>

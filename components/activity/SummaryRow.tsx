@@ -1,6 +1,6 @@
 import {t} from 'i18next';
 import {memo} from 'react';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
 import {FOREVER, type Instant, type ParkDay} from '../../models/time';
 import type {GeyserDay} from '../../rules/daySummary';
@@ -10,6 +10,7 @@ import {formatDay} from '../common/formatTime';
 import {joinParts} from '../common/joinParts';
 import {SyncMark} from '../common/Mark';
 import {Text} from '../common/Text';
+import {useIsTextLarge} from '../common/useIsTextLarge';
 import {useLocalQuery} from '../common/useLocalQuery';
 import {useAppNavigation} from '../navigation/useAppNavigation';
 import {NextEruption} from '../predictions/NextEruption';
@@ -18,8 +19,6 @@ import {Sparkline} from './Sparkline';
 
 const REPORTS_READ = 30;
 const INTERVALS_DRAWN = 10;
-/** From this size on, the words need the drawing's room. */
-const LARGE_TEXT = 1.3;
 
 function useRecentEruptions(geyserId: string, day: ParkDay) {
   return useLocalQuery(
@@ -65,7 +64,7 @@ export const SummaryRow = memo(function SummaryRow({
   isToday,
 }: SummaryRowProps) {
   const navigation = useAppNavigation();
-  const {fontScale} = useWindowDimensions();
+  const isTextLarge = useIsTextLarge();
   const {geyserId, eruptionCount, noteCount, pendingCount} = summary;
   const recent = useRecentEruptions(geyserId, day);
   const last = summary.lastEruption ?? recent?.last;
@@ -80,7 +79,7 @@ export const SummaryRow = memo(function SummaryRow({
       testID={`summary-${geyserId}`}
       entryId={last?.reportIds[0]}
       onPress={() => navigation.navigate('GeyserDetail', {geyserId})}>
-      {fontScale < LARGE_TEXT && <Sparkline values={recent?.intervals} />}
+      {!isTextLarge && <Sparkline values={recent?.intervals} />}
       <View style={styles.fill}>
         <Text variant="rowTitle">{name}</Text>
         <Text>

@@ -10,6 +10,7 @@ import {Icon, type IconName} from '../common/Icon';
 import {joinParts} from '../common/joinParts';
 import {SyncMark} from '../common/Mark';
 import {Text, type Tone} from '../common/Text';
+import {useIsTextLarge} from '../common/useIsTextLarge';
 import {observerOf, typeOf} from '../entryDetail/entryWords';
 import {StatusMark} from '../entryDetail/StatusMark';
 import {useAppNavigation} from '../navigation/useAppNavigation';
@@ -47,11 +48,34 @@ export const TimelineRow = memo(function TimelineRow({
 }: TimelineRowProps) {
   const styles = useStyles();
   const navigation = useAppNavigation();
+  const isTextLarge = useIsTextLarge();
   const {id, durationSec, uncertaintyMin, confirmCount, attachments} = entry;
   const facts = joinParts(
     typeOf(entry),
     durationSec && formatDuration(durationSec),
     observerOf(entry),
+  );
+  const marks = (
+    <View style={isTextLarge ? styles.marksBelow : styles.marksBeside}>
+      <SyncMark state={entry.syncState} />
+      {entry.status !== 'active' && <StatusMark status={entry.status} />}
+      {confirmCount > 0 && (
+        <Tally
+          icon="check-circle-outline"
+          tone="success"
+          count={confirmCount}
+          label={t('activity.confirmations', {count: confirmCount})}
+        />
+      )}
+      {attachments.length > 0 && (
+        <Tally
+          icon="image-outline"
+          tone="quiet"
+          count={attachments.length}
+          label={t('activity.links', {count: attachments.length})}
+        />
+      )}
+    </View>
   );
   return (
     <PeekRow
@@ -86,27 +110,9 @@ export const TimelineRow = memo(function TimelineRow({
             {entry.text}
           </Text>
         ) : null}
+        {isTextLarge && marks}
       </View>
-      <View style={styles.figures}>
-        <SyncMark state={entry.syncState} />
-        {entry.status !== 'active' && <StatusMark status={entry.status} />}
-        {confirmCount > 0 && (
-          <Tally
-            icon="check-circle-outline"
-            tone="success"
-            count={confirmCount}
-            label={t('activity.confirmations', {count: confirmCount})}
-          />
-        )}
-        {attachments.length > 0 && (
-          <Tally
-            icon="image-outline"
-            tone="quiet"
-            count={attachments.length}
-            label={t('activity.links', {count: attachments.length})}
-          />
-        )}
-      </View>
+      {!isTextLarge && marks}
     </PeekRow>
   );
 });
@@ -117,6 +123,7 @@ const useStyles = themedStyles(colors => ({
   when: {minWidth: 60},
   clock: {marginTop: -3},
   fill: {flex: 1},
-  figures: {alignItems: 'flex-end', gap: space.xs},
+  marksBelow: {flexDirection: 'row', flexWrap: 'wrap', gap: space.sm},
+  marksBeside: {alignItems: 'flex-end', gap: space.xs},
   tally: {flexDirection: 'row', alignItems: 'center', gap: 2},
 }));

@@ -15,7 +15,7 @@ function Fact({label, value}: {label: string; value: string}): ReactElement {
   return (
     <View accessible style={styles.fact}>
       <Text variant="label">{label}</Text>
-      <Text>{value}</Text>
+      <Text style={styles.value}>{value}</Text>
     </View>
   );
 }
@@ -81,5 +81,6 @@ export function EntryFacts({
 const styles = StyleSheet.create({
   grid: {flexDirection: 'row', flexWrap: 'wrap', rowGap: space.sm},
   fact: {width: '50%', paddingRight: space.xs},
+  value: {marginRight: space.md},
   marks: {flexDirection: 'row', flexWrap: 'wrap', gap: space.xs, marginTop: 2},
 });

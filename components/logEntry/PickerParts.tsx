@@ -38,7 +38,12 @@ export function PickerHeader({
           onPress={onClose}
           style={styles.close}
         />
-        <Text variant="heading" tone="onBar" centred style={styles.title}>
+        <Text
+          variant="heading"
+          tone="onBar"
+          centred
+          maxFontSizeMultiplier={1.3}
+          style={styles.title}>
           {t('logging.form.chooseGeyser')}
         </Text>
       </View>

@@ -7,6 +7,7 @@ import type {Draft} from '../../models/draft';
 import {holdsWork} from '../../rules/drafts';
 import {space, themedStyles} from '../../stylesheets';
 import {Button} from '../common/Button';
+import {useIsTextLarge} from '../common/useIsTextLarge';
 import {useServices} from '../common/useServices';
 import {DiscardDialog} from '../logEntry/DiscardDialog';
 import {NotStoredBanner} from '../logEntry/NotStoredBanner';
@@ -32,6 +33,7 @@ const BeginButtons = memo(function BeginButtons() {
   const styles = useStyles();
   const {logging} = useServices();
   const navigation = useAppNavigation();
+  const isTextLarge = useIsTextLarge();
 
   function capture(): void {
     // The second tap of a double tap comes when Activity has already lost the focus.
@@ -51,7 +53,7 @@ const BeginButtons = memo(function BeginButtons() {
       />
       <Button
         large
-        icon="timer-outline"
+        icon={isTextLarge ? undefined : 'timer-outline'}
         label={t('logging.dock.eruptingNow')}
         accessibilityHint={t('logging.dock.eruptingNowHint')}
         onPress={capture}
