@@ -2,7 +2,6 @@ import {t} from 'i18next';
 import type {ReactElement, ReactNode} from 'react';
 import {
   KeyboardAvoidingView,
-  Modal,
   Pressable,
   ScrollView,
   StyleSheet,
@@ -13,6 +12,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {sizes, space, themedStyles} from '../../stylesheets';
 import {Banner} from './Banner';
 import {Button} from './Button';
+import {Overlay} from './Overlay';
 import {Text} from './Text';
 import {FieldRevealContext} from './useFieldReveal';
 
@@ -25,7 +25,6 @@ interface DialogProps {
   actions: ReactNode;
 }
 
-/** Built on the platform's modal, which holds a screen reader's focus and answers the back button. */
 export function Dialog({
   visible,
   title,
@@ -39,12 +38,7 @@ export function Dialog({
     return null;
   }
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onDismiss}>
+    <Overlay label={title} onDismiss={onDismiss}>
       <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
         <Pressable
           aria-hidden
@@ -67,7 +61,7 @@ export function Dialog({
           <View style={styles.actions}>{actions}</View>
         </View>
       </KeyboardAvoidingView>
-    </Modal>
+    </Overlay>
   );
 }
 

@@ -1,7 +1,8 @@
 import {type ReactElement, type ReactNode, useRef} from 'react';
-import {Modal, Pressable, ScrollView, View, type ViewStyle} from 'react-native';
+import {Pressable, ScrollView, View, type ViewStyle} from 'react-native';
 
 import {sizes, themedStyles} from '../../stylesheets';
+import {Overlay} from './Overlay';
 
 interface PanelProps {
   /** Where it stands in the window. */
@@ -35,12 +36,7 @@ export function Popover({
   // In the browser, lifting the finger from the long press that opened it counts as a press here.
   const pressBeganHere = useRef(false);
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={label}
-      onRequestClose={onDismiss}>
+    <Overlay label={label} onDismiss={onDismiss}>
       <Pressable
         aria-hidden
         tabIndex={-1}
@@ -51,7 +47,7 @@ export function Popover({
       <View onAccessibilityEscape={onDismiss} style={[styles.panel, place]}>
         <ScrollView bounces={false}>{children}</ScrollView>
       </View>
-    </Modal>
+    </Overlay>
   );
 }
 

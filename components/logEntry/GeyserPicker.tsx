@@ -49,7 +49,7 @@ export function GeyserPicker({
   const {colors} = useTheme();
   const styles = useStyles();
   const frame = usePickerFrame(isWrong);
-  const {bottom} = useSafeAreaInsets();
+  const {bottom, left, right} = useSafeAreaInsets();
   const dropdown = useRef<IDropdownRef>(null!);
   const [query, setQuery] = useState('');
   // A sync that ends while the list is open must not move its rows either.
@@ -95,7 +95,7 @@ export function GeyserPicker({
       // The other modes lay out phones and tablets differently. This one lets the list fill any screen.
       mode="auto"
       dropdownPosition="bottom"
-      containerStyle={styles.screen}
+      containerStyle={[styles.screen, {paddingLeft: left, paddingRight: right}]}
       modalProps={{
         'aria-label': prompt,
         navigationBarTranslucent: true,

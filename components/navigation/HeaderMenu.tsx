@@ -19,7 +19,7 @@ const ITEMS = [
 
 function OpenMenu({onDismiss}: {onDismiss(): void}): ReactElement {
   const navigation = useAppNavigation();
-  const {top} = useSafeAreaInsets();
+  const {top, left, right} = useSafeAreaInsets();
   const {width} = useWindowDimensions();
   const user = useStore(useServices().account.session, now => now.user);
   const who = user?.fullName ?? t('navigation.notSignedIn');
@@ -29,7 +29,10 @@ function OpenMenu({onDismiss}: {onDismiss(): void}): ReactElement {
       onDismiss={onDismiss}
       place={{
         top: top + sizes.header - space.xs,
-        right: Math.max(0, width - sizes.column) / 2 + space.sm,
+        right:
+          right +
+          Math.max(0, width - left - right - sizes.column) / 2 +
+          space.sm,
         width: 260,
       }}>
       {ITEMS.map(({route, icon}) => (

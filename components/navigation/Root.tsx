@@ -5,6 +5,8 @@ import {
 } from '@react-navigation/native';
 import {t} from 'i18next';
 import {type ReactElement, useEffect, useRef} from 'react';
+import {StyleSheet} from 'react-native';
+import {SafeAreaView} from 'react-native-safe-area-context';
 import {useStore} from 'zustand';
 
 import type {Services} from '../../services/createServices';
@@ -20,12 +22,15 @@ import type {StackRoutes, TabRoutes} from './routes';
 const lightNavigation = navigationThemeOf(lightTheme);
 const darkNavigation = navigationThemeOf(darkTheme);
 
+/** Where a phone on its side has its notch and bars. Each screen sees to the top and bottom. */
+const SIDES = ['left', 'right'] as const;
+
 interface NavigationProps {
   initialState?: InitialState;
 }
 
 function Navigation({initialState}: NavigationProps): ReactElement {
-  const {dark} = useTheme();
+  const {dark, colors} = useTheme();
   const services = useServices();
   const onboarded = useStore(services.settings.store, now => now.onboarded);
   const container = useNavigationContainerRef<StackRoutes & TabRoutes>();
@@ -53,7 +58,11 @@ function Navigation({initialState}: NavigationProps): ReactElement {
       documentTitle={{formatter: () => t('common.appName')}}
       onReady={noteScreenView}
       onStateChange={noteScreenView}>
-      <AppStack onboarded={onboarded} />
+      <SafeAreaView
+        edges={SIDES}
+        style={[styles.fill, {backgroundColor: colors.page}]}>
+        <AppStack onboarded={onboarded} />
+      </SafeAreaView>
     </NavigationContainer>
   );
 }
@@ -71,3 +80,5 @@ export function Root({
     </Providers>
   );
 }
+
+const styles = StyleSheet.create({fill: {flex: 1}});
