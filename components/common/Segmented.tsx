@@ -67,7 +67,8 @@ const useStyles = themedStyles(colors => ({
   wrapped: {flexWrap: 'wrap'},
   option: {
     justifyContent: 'center',
-    padding: space.sm,
+    paddingVertical: space.sm,
+    paddingHorizontal: space.xs,
     borderRadius: sizes.radius,
   },
   share: {flex: 1},

@@ -55,7 +55,10 @@ function Figures({outlook, now}: FiguresProps): ReactElement {
           isAhead && otherDayName(centre, now),
         )}
       </Text>
-      <Text variant="figure" tone={isAhead ? 'text' : 'success'}>
+      <Text
+        variant="figure"
+        tone={isAhead ? 'text' : 'success'}
+        style={styles.right}>
         {isAhead ? parkClockOf(centre) : t('predictions.phase.due')}
       </Text>
       <Text variant="detail" style={styles.right}>
