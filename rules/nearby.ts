@@ -4,7 +4,7 @@ import type {Geyser, Position} from '../models/geyser';
 import type {Fix} from '../models/location';
 import {type Instant, MINUTE} from '../models/time';
 
-export const NEARBY = {
+const NEARBY = {
   count: 5,
   radiusM: 2000,
   /** A fix that may be further out than this gives an order, but no distances. */
@@ -32,7 +32,7 @@ export interface Whereabouts {
 }
 
 /** Compared without `Intl`, which is slow on phones. Ids are the names in lower case. */
-export const byName = (a: Geyser, b: Geyser): number =>
+const byName = (a: Geyser, b: Geyser): number =>
   Number(a.id > b.id) - Number(a.id < b.id);
 
 export const isStale = (fix: Fix, now: Instant): boolean =>

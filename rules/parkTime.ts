@@ -9,7 +9,7 @@ import {
   toIso,
 } from '../models/time';
 
-export const PARK_ZONE = 'America/Denver';
+const PARK_ZONE = 'America/Denver';
 const WEEK = 7 * DAY;
 
 const parkHourFormat = new Intl.DateTimeFormat('en-US', {
@@ -32,7 +32,7 @@ function lookUpOffset(hourStart: Instant): number {
 }
 
 /** Park time less UTC. `Intl` is slow on Hermes, so it is asked once a week unless the clocks change. */
-export function parkOffset(instant: Instant): number {
+function parkOffset(instant: Instant): number {
   const weekStart = Math.floor(instant / WEEK) * WEEK;
   const offset = lookUpOffset(weekStart);
   return offset === lookUpOffset(weekStart + WEEK)

@@ -6,7 +6,7 @@ import {type KeepReason, PROTECTED_ERUPTIONS} from '../../rules/storage';
 const KILOBYTE = 1000;
 const MEGABYTE = 1000 * KILOBYTE;
 
-export const formatCount = (count: number): string =>
+const formatCount = (count: number): string =>
   count.toLocaleString(i18next.language);
 
 /** Anything at all is at least 1 KB. */

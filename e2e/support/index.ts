@@ -17,7 +17,6 @@ import {Device} from './device';
 import {watchForFaults} from './guard';
 
 export {expect};
-export {expectAccessible} from './accessibility';
 export {type Device, PASSWORD} from './device';
 
 export const WEB_DIR = path.resolve(

@@ -22,7 +22,7 @@ const written = (estimate: Estimate | null) =>
   };
 
 /** One line of JSON for each report, in time order, made from that report and earlier ones. */
-export function* replayLines(
+function* replayLines(
   eruptions: readonly FileEruption[],
   days: number,
 ): Generator<string> {
