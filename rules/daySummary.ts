@@ -2,6 +2,7 @@ import type {Eruption} from '../models/eruption';
 import {type Instant, MINUTE, type Span} from '../models/time';
 import type {ShownEntry} from '../models/views';
 import {mergeReports} from './eruptions';
+import {groupByGeyser} from './groupByGeyser';
 import {contains} from './spans';
 import {LIMITS} from './validation';
 
@@ -28,16 +29,11 @@ export function summariseDay(
   entries: readonly ShownEntry[],
   day: Span,
 ): GeyserDay[] {
-  const byGeyser = new Map<string, ShownEntry[]>();
-  for (const entry of entries) {
-    if (entry.syncState !== 'failed' && entry.status !== 'hidden') {
-      const own = byGeyser.get(entry.geyserId) ?? [];
-      own.push(entry);
-      byGeyser.set(entry.geyserId, own);
-    }
-  }
+  const counted = entries.filter(
+    ({syncState, status}) => syncState !== 'failed' && status !== 'hidden',
+  );
   const isOnDay = ({time}: {time: Instant}): boolean => contains(day, time);
-  return [...byGeyser]
+  return groupByGeyser(counted)
     .flatMap(([geyserId, own]) => {
       const eruptions = mergeReports(
         own.filter(({kind}) => kind === 'eruption'),

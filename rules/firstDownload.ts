@@ -1,6 +1,7 @@
 import type {Entry} from '../models/entry';
 import type {Eruption} from '../models/eruption';
 import {mergeReports} from './eruptions';
+import {groupByGeyser} from './groupByGeyser';
 
 /** Before today, and whole park days, so that no day of the first download is partial. */
 export const RECENT_DAYS = 7;
@@ -17,13 +18,8 @@ export const hasEnoughMajors = (eruptions: Eruption[]): boolean =>
 
 /** The geysers whose standard prediction needs nothing before these entries, which are oldest first. */
 export function frequentGeysersIn(entries: readonly Entry[]): string[] {
-  const byGeyser = new Map<string, Entry[]>();
-  for (const entry of entries.filter(({kind}) => kind === 'eruption')) {
-    const reports = byGeyser.get(entry.geyserId) ?? [];
-    byGeyser.set(entry.geyserId, reports);
-    reports.push(entry);
-  }
-  return [...byGeyser].flatMap(([geyserId, reports]) =>
+  const allReports = entries.filter(({kind}) => kind === 'eruption');
+  return groupByGeyser(allReports).flatMap(([geyserId, reports]) =>
     hasEnoughMajors(mergeReports(reports.slice(-TELLING_REPORTS))) ||
     hasEnoughMajors(mergeReports(reports))
       ? geyserId
