@@ -74,17 +74,17 @@ upgradable(
     );
 
     await device.goOnline();
-    await page.addInitScript(() =>
-      navigator.serviceWorker.addEventListener('controllerchange', () =>
-        console.log('updated'),
-      ),
-    );
-    const updated = page.waitForEvent(
-      'console',
-      message => message.text() === 'updated',
-    );
     await device.restart();
-    await updated;
+    // The browser chooses when the new worker takes over, which then drops the old copy.
+    const storedPages = () =>
+      page.evaluate(async () => {
+        const cache = await caches.open((await caches.keys())[0]);
+        const copies = await cache.keys('/index.html', {ignoreSearch: true});
+        return copies.map(({url}) => url);
+      });
+    await expect
+      .poll(storedPages, {timeout: 60_000})
+      .toEqual([expect.stringMatching(/=next$/)]);
 
     await device.goOffline();
     await device.restart();
