@@ -2,7 +2,6 @@ import {z} from 'zod';
 
 import {type Entry, ENTRY_KINDS, ENTRY_STATUSES, ERUPTION_TYPES} from './entry';
 import {geyserIdSchema, uuidSchema} from './ids';
-import {SECOND} from './time';
 
 const HEX_ID_LENGTH = 32;
 
@@ -62,8 +61,12 @@ export type PackedEntries = z.output<typeof packedEntriesSchema>;
 
 export type Traits = Pick<Entry, 'kind' | 'type' | 'status'>;
 
-/** Kind in bit 0, type in bits 1-3 and status in bits 4-5. */
-export function packTraits({kind, type, status}: Traits): number {
+/** Kind in bit 0, type in bits 1-3 and status in bits 4-5. One that is left out sets none. */
+export function packTraits({
+  kind = 'eruption',
+  type = null,
+  status = 'active',
+}: Partial<Traits>): number {
   const typeCode = type === null ? 0 : ERUPTION_TYPES.indexOf(type) + 1;
   return (
     ENTRY_KINDS.indexOf(kind) |
@@ -84,49 +87,5 @@ export const uuidToHex = (uuid: string): string => uuid.replaceAll('-', '');
 export const hexToUuid = (hex: string): string =>
   `${hex.slice(0, 8)}-${hex.slice(8, 12)}-${hex.slice(12, 16)}-${hex.slice(16, 20)}-${hex.slice(20)}`;
 
-export const hexIdAt = (packed: PackedEntries, index: number): string =>
-  packed.ids.slice(index * HEX_ID_LENGTH, (index + 1) * HEX_ID_LENGTH);
-
-/** Gives each distinct key the next place in `values`. */
-function dictionary<Value>() {
-  const places = new Map<string, number>();
-  const values: Value[] = [];
-  const placeOf = (key: string, value: Value): number => {
-    let place = places.get(key);
-    if (place === undefined) {
-      place = values.push(value) - 1;
-      places.set(key, place);
-    }
-    return place;
-  };
-  return {values, placeOf};
-}
-
-export function packEntries(entries: readonly Entry[]): PackedEntries {
-  const geysers = dictionary<string>();
-  const authors = dictionary<[string | null, string]>();
-  return {
-    ids: uuidToHex(entries.map(entry => entry.id).join('')),
-    geyserIds: geysers.values,
-    authors: authors.values,
-    timeStep: entries.map(
-      (entry, index) => (entry.time - (entries[index - 1]?.time ?? 0)) / SECOND,
-    ),
-    geyser: entries.map(({geyserId}) => geysers.placeOf(geyserId, geyserId)),
-    author: entries.map(({authorId, authorName}) =>
-      authors.placeOf(authorId ?? ` ${authorName}`, [authorId, authorName]),
-    ),
-    traits: entries.map(packTraits),
-    uncertaintyMin: entries.map(entry => entry.uncertaintyMin),
-    durationSec: entries.map(entry => entry.durationSec ?? 0),
-    text: entries.map(entry => entry.text ?? ''),
-    attachments: entries.map(entry => entry.attachments.join('\n')),
-    confirmCount: entries.map(entry => entry.confirmCount),
-    flagCount: entries.map(entry => entry.flagCount),
-    edits: entries.map(entry => entry.rev - 1),
-    createdAfter: entries.map(entry => (entry.createdAt - entry.time) / SECOND),
-    updatedAfter: entries.map(
-      entry => (entry.updatedAt - entry.createdAt) / SECOND,
-    ),
-  };
-}
+export const hexIdAt = ({ids}: {ids: string}, index: number): string =>
+  ids.slice(index * HEX_ID_LENGTH, (index + 1) * HEX_ID_LENGTH);

@@ -1,6 +1,6 @@
 import {z} from 'zod';
 
-import {commentSchema, type Entry, reactionSchema} from './entry';
+import {commentSchema, reactionSchema} from './entry';
 import {geyserSchema} from './geyser';
 import {geyserIdSchema, uuidSchema} from './ids';
 import {packedEntriesSchema} from './packedEntries';
@@ -37,7 +37,6 @@ export const packedRowsSchema = z.object({
   deleted: z.array(tombstoneSchema),
 });
 export type PackedRows = z.output<typeof packedRowsSchema>;
-export type Rows = Omit<PackedRows, 'entries'> & {entries: Entry[]};
 
 export const siteSchema = z.object({
   /** The server's data is simulated. */

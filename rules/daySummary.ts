@@ -33,7 +33,7 @@ export function summariseDay(
     ({syncState, status}) => syncState !== 'failed' && status !== 'hidden',
   );
   const isOnDay = ({time}: {time: Instant}): boolean => contains(day, time);
-  return groupByGeyser(counted)
+  return groupByGeyser(counted, ({geyserId}) => geyserId)
     .flatMap(([geyserId, own]) => {
       const eruptions = mergeReports(
         own.filter(({kind}) => kind === 'eruption'),

@@ -24,6 +24,9 @@ const bestFirst = (a: Report, b: Report): number =>
   a.uncertaintyMin - b.uncertaintyMin ||
   a.time - b.time;
 
+const hasSameObserver = (group: Group, {authorId}: Report): boolean =>
+  authorId !== null && group.some(other => other.authorId === authorId);
+
 /** The median time between starts. A duration beyond it is a forgotten stopwatch. */
 function longestBelievableDuration(reports: readonly Report[]): number {
   const starts = reports.filter(hasSeenStart);
@@ -62,10 +65,7 @@ function groupReports(reports: readonly Report[]): (Group | undefined)[] {
         group.some(
           other => isDuring(report, other) || isDuring(other, report),
         ));
-    const isOwn = (other: Report) => other.authorId === report.authorId;
-    return agrees && (report.authorId === null || !group.some(isOwn))
-      ? apart
-      : Infinity;
+    return agrees && !hasSameObserver(group, report) ? apart : Infinity;
   };
 
   const place = (index: number, before?: Group, after?: Group): Group => {

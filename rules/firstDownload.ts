@@ -1,7 +1,4 @@
-import type {Entry} from '../models/entry';
 import type {Eruption} from '../models/eruption';
-import {mergeReports} from './eruptions';
-import {groupByGeyser} from './groupByGeyser';
 
 /** Before today, and whole park days, so that no day of the first download is partial. */
 export const RECENT_DAYS = 7;
@@ -15,14 +12,3 @@ export const TELLING_REPORTS = 2 * ENOUGH_MAJORS;
 
 export const hasEnoughMajors = (eruptions: Eruption[]): boolean =>
   eruptions.filter(({type}) => type === 'major').length >= ENOUGH_MAJORS;
-
-/** The geysers whose standard prediction needs nothing before these entries, which are oldest first. */
-export function frequentGeysersIn(entries: readonly Entry[]): string[] {
-  const allReports = entries.filter(({kind}) => kind === 'eruption');
-  return groupByGeyser(allReports).flatMap(([geyserId, reports]) =>
-    hasEnoughMajors(mergeReports(reports.slice(-TELLING_REPORTS))) ||
-    hasEnoughMajors(mergeReports(reports))
-      ? geyserId
-      : [],
-  );
-}

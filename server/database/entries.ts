@@ -9,7 +9,7 @@ import type {Commit} from './commit';
 import type {EntryRow, Tables} from './tables';
 
 /** The entry as stored. What the public sees of it is `publicEntry`. */
-export function entryOfRow(row: Omit<EntryRow, 'stamp'>): Entry {
+export function entryOfRow(row: EntryRow): Entry {
   return {
     id: row.id,
     geyserId: row.geyserId,

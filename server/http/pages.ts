@@ -1,12 +1,9 @@
 import {z} from 'zod';
 
-import {packEntries} from '../../models/packedEntries';
-import {
-  answerHeadSchema,
-  packedRowsSchema,
-  type Rows,
-} from '../../models/pages';
+import {answerHeadSchema, packedRowsSchema} from '../../models/pages';
+import {packColumns} from '../reading/packing';
 import {plainEntries, plainRowsSchema} from '../reading/plain';
+import type {Rows} from '../reading/rows';
 
 export const formatSchema = z.enum(['plain', 'packed']).default('plain');
 
@@ -31,8 +28,8 @@ export function pageAnswer(fields: z.ZodRawShape): PageAnswer {
     encode: (page, format) =>
       JSON.stringify(
         format === 'packed'
-          ? aroundPacked.encode({...page, entries: packEntries(page.entries)})
-          : plain.encode({...page, ...plainEntries(page)}),
+          ? aroundPacked.encode({...page, entries: packColumns(page.entries)})
+          : plain.encode({...page, ...plainEntries(page.entries)}),
       ),
   };
 }

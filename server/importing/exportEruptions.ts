@@ -6,7 +6,7 @@ import {readGeysers} from '../database/geysers';
 import {readSite} from '../database/site';
 import type {Db} from '../database/tables';
 import {guardFormula} from '../files/cells';
-import {publicEntry} from '../reading/rows';
+import {publicEntry} from '../reading/publicEntry';
 
 const COLUMNS = [
   'id',

@@ -1,6 +1,6 @@
 import {type Expression, sql, type SqlBool} from 'kysely';
 
-import type {AnswerHead, Rows, SyncPlace} from '../../models/pages';
+import type {AnswerHead, SyncPlace} from '../../models/pages';
 import {type Instant, type Span} from '../../models/time';
 import {readGeysers} from '../database/geysers';
 import {readSite} from '../database/site';
@@ -13,6 +13,7 @@ import {
   readingAs,
   readPredictions,
   readWholeEntries,
+  type Rows,
 } from './rows';
 import {readStart, type StartRequest, type StartRows} from './start';
 

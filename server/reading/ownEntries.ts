@@ -2,7 +2,7 @@ import {sql} from 'kysely';
 
 import type {OwnEntries} from '../../models/account';
 import type {Db} from '../database/tables';
-import {publicEntry} from './rows';
+import {publicEntry} from './publicEntry';
 
 const PAGE_SIZE = 100;
 

@@ -2,8 +2,11 @@ import {z} from 'zod';
 
 import {attachmentSchema, type Entry, entrySchema} from '../../models/entry';
 import {uuidSchema} from '../../models/ids';
-import {packedRowsSchema, type Rows} from '../../models/pages';
+import {hexIdAt, uuidToHex} from '../../models/packedEntries';
+import {unpackEntry} from '../../models/packedRow';
+import {packedRowsSchema} from '../../models/pages';
 import {attachmentsOf} from '../../rules/links';
+import type {EntryColumns} from './entryColumns';
 
 /** The server adopts the client's id, so `serverId` is always `id`. */
 export const plainEntrySchema = entrySchema.extend({serverId: uuidSchema});
@@ -17,12 +20,31 @@ export const plainEntry = (
   entry: Entry,
 ): z.output<typeof plainEntrySchema> => ({...entry, serverId: entry.id});
 
-export const plainEntries = ({
-  entries,
-}: Rows): Pick<
-  z.output<typeof plainRowsSchema>,
-  'entries' | 'attachments'
-> => ({
-  entries: entries.map(plainEntry),
-  attachments: entries.flatMap(attachmentsOf),
-});
+const entryAt = (columns: EntryColumns, row: number): Entry =>
+  unpackEntry([
+    hexIdAt(columns, row),
+    columns.seconds[row],
+    columns.traits[row],
+    columns.uncertaintyMin[row],
+    columns.durationSec[row],
+    uuidToHex(columns.authorId[row] ?? ''),
+    columns.authorName[row],
+    columns.geyserId[row],
+    columns.confirmCount[row],
+    columns.flagCount[row],
+    columns.edits[row],
+    columns.createdAfter[row],
+    columns.updatedAfter[row],
+    columns.text[row],
+    columns.attachments[row],
+  ]);
+
+export function plainEntries(
+  columns: EntryColumns,
+): Pick<z.output<typeof plainRowsSchema>, 'entries' | 'attachments'> {
+  const entries = columns.seconds.map((_time, row) => entryAt(columns, row));
+  return {
+    entries: entries.map(plainEntry),
+    attachments: entries.flatMap(attachmentsOf),
+  };
+}

@@ -1,11 +1,6 @@
 import {type Expression, expressionBuilder, type SqlBool} from 'kysely';
 
-import type {
-  AnswerHead,
-  GeyserFilter,
-  RangeRequest,
-  Rows,
-} from '../../models/pages';
+import type {AnswerHead, GeyserFilter, RangeRequest} from '../../models/pages';
 import type {Instant} from '../../models/time';
 import type {Store} from '../database/store';
 import type {Tables} from '../database/tables';
@@ -16,6 +11,7 @@ import {
   readingAs,
   readPredictions,
   readWholeEntries,
+  type Rows,
 } from './rows';
 
 interface RangeRowsRequest extends RangeRequest {

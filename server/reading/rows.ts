@@ -1,16 +1,15 @@
 import type {SelectQueryBuilder} from 'kysely';
 
-import type {Comment, Entry, Reaction} from '../../models/entry';
-import type {AnswerHead, Rows} from '../../models/pages';
+import type {Comment, Reaction} from '../../models/entry';
+import type {AnswerHead, PackedRows} from '../../models/pages';
 import type {Prediction} from '../../models/prediction';
 import type {Instant} from '../../models/time';
 import {userOfToken} from '../accounts/sessions';
 import {inChunks} from '../database/chunks';
-import {entryOfRow} from '../database/entries';
 import type {JsonColumn} from '../database/engine';
 import type {Store} from '../database/store';
 import type {Db, Tables} from '../database/tables';
-import {readEntryRows, type ReadRow} from './entryRows';
+import {type EntryColumns, NO_ENTRIES, readEntryColumns} from './entryColumns';
 
 /** A query that has its conditions and no columns yet. */
 export type Matching<Table extends keyof Tables> = SelectQueryBuilder<
@@ -34,9 +33,11 @@ export async function readingAs(
   return {db, jsonColumn, userId: (await userOfToken(db, token, now()))?.id};
 }
 
+export type Rows = Omit<PackedRows, 'entries'> & {entries: EntryColumns};
+
 export const NO_ROWS: Rows = {
   geysers: [],
-  entries: [],
+  entries: NO_ENTRIES,
   comments: [],
   reactions: [],
   predictions: [],
@@ -51,18 +52,7 @@ export async function readHead(db: Db, now: Instant): Promise<AnswerHead> {
   return {epoch, asOf: stamp, serverTime: now};
 }
 
-/** A hidden entry keeps its place, and loses its text and links. */
-export function publicEntry(row: ReadRow): Entry {
-  const entry = entryOfRow(row);
-  return entry.status === 'hidden'
-    ? {...entry, text: null, attachments: []}
-    : entry;
-}
-
-async function commentsOn(db: Db, rows: ReadRow[]): Promise<Comment[]> {
-  const ids = rows
-    .filter(row => row.commentCount > 0 && row.status !== 'hidden')
-    .map(row => row.id);
+async function commentsOn(db: Db, ids: string[]): Promise<Comment[]> {
   const found: Comment[][] = [];
   for (const chunk of inChunks(ids)) {
     found.push(
@@ -89,12 +79,9 @@ export const reactionsBy = (
 
 async function ownReactionsTo(
   db: Db,
-  rows: ReadRow[],
+  ids: string[],
   userId: string,
 ): Promise<Reaction[]> {
-  const ids = rows
-    .filter(row => row.confirmCount + row.flagCount > 0)
-    .map(row => row.id);
   const found: Reaction[] = [];
   for (const chunk of inChunks(ids)) {
     found.push(
@@ -106,19 +93,19 @@ async function ownReactionsTo(
   return found;
 }
 
-/** The entries in time order, each with all its comments and the caller's own reaction. */
+/** The entries, each with all its comments and the caller's own reaction. */
 export async function readWholeEntries(
   {db, jsonColumn, userId}: Reading,
   matching: Matching<'entries'>,
 ): Promise<Pick<Rows, 'entries' | 'comments' | 'reactions'>> {
-  // Sorted here, since `order by` could tempt the planner away from the condition's index.
-  const rows = (await readEntryRows(matching, jsonColumn)).sort(
-    (a, b) => a.time - b.time,
+  const {entries, withComments, withReactions} = await readEntryColumns(
+    matching,
+    jsonColumn,
   );
   return {
-    entries: rows.map(publicEntry),
-    comments: await commentsOn(db, rows),
-    reactions: userId ? await ownReactionsTo(db, rows, userId) : [],
+    entries,
+    comments: await commentsOn(db, withComments),
+    reactions: userId ? await ownReactionsTo(db, withReactions, userId) : [],
   };
 }
 

@@ -1,11 +1,12 @@
-import type {Rows, SyncPlace} from '../../models/pages';
+import type {SyncPlace} from '../../models/pages';
 import type {Prediction} from '../../models/prediction';
 import {DAY, FOREVER, type Instant} from '../../models/time';
-import {frequentGeysersIn} from '../../rules/firstDownload';
 import {startOfDaysAgo} from '../../rules/parkTime';
 import {readGeysers} from '../database/geysers';
+import {joinColumns} from './entryColumns';
+import {frequentGeysersIn} from './frequentGeysers';
 import {readRangeRows} from './range';
-import {NO_ROWS, type Reading, readPredictions} from './rows';
+import {NO_ROWS, type Reading, readPredictions, type Rows} from './rows';
 
 export interface StartRequest {
   /** Also the newest page of today and so many park days before it. */
@@ -27,7 +28,7 @@ async function readDays(
   }
   const from = startOfDaysAgo(now, days);
   const recent = await readRangeRows(reading, {from, to: FOREVER, limit});
-  const room = limit - recent.entries.length;
+  const room = limit - recent.entries.seconds.length;
   if (slowDays <= days || recent.hasMore || room <= 0) {
     return recent;
   }
@@ -40,7 +41,7 @@ async function readDays(
   });
   return {
     ...recent,
-    entries: earlier.entries.concat(recent.entries),
+    entries: joinColumns(earlier.entries, recent.entries),
     comments: earlier.comments.concat(recent.comments),
     reactions: earlier.reactions.concat(recent.reactions),
     predictions: earlier.predictions.concat(recent.predictions),

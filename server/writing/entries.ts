@@ -13,7 +13,7 @@ import type {Commit} from '../database/commit';
 import {entryOfRow, insertEntries, insertTombstones} from '../database/entries';
 import type {Db, EntryRow} from '../database/tables';
 import {plainEntry, plainEntrySchema} from '../reading/plain';
-import {publicEntry} from '../reading/rows';
+import {publicEntry} from '../reading/publicEntry';
 import {refusal, refuseIfBroken} from '../refusal';
 import {forgetAnswersAbout} from './receipts';
 import {DONE, resultOf, type WriteResult} from './result';

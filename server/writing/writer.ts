@@ -1,7 +1,7 @@
 import {sql} from 'kysely';
 
 import type {User} from '../../models/account';
-import type {AnswerHead, Rows} from '../../models/pages';
+import type {AnswerHead} from '../../models/pages';
 import {
   entryIdOf,
   type Outcome,
@@ -12,7 +12,7 @@ import {countAttempts} from '../accounts/attempts';
 import {userOfToken} from '../accounts/sessions';
 import {type Backend, describeFault} from '../backend';
 import type {Commit} from '../database/commit';
-import {readHead, readNamedEntries} from '../reading/rows';
+import {readHead, readNamedEntries, type Rows} from '../reading/rows';
 import {malformed, refusal, Refused} from '../refusal';
 import {createEntry, deleteEntry, editEntry} from './entries';
 import {addFeedback} from './feedback';

@@ -1,8 +1,5 @@
-import {hexToUuid, uuidToHex} from '../../models/packedEntries';
+import {uuidToHex} from '../../models/packedEntries';
 import type {Sql} from './sql';
-
-export const authorIdFromHex = (hex: string): string | null =>
-  hex ? hexToUuid(hex) : null;
 
 export const authorKeyOf = (
   sql: Sql,

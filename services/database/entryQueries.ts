@@ -1,39 +1,17 @@
 import type {EntryKind} from '../../models/entry';
+import {packTraits} from '../../models/packedEntries';
 import {
-  hexToUuid,
-  kindOf,
-  packTraits,
-  statusOf,
-  typeOf,
-} from '../../models/packedEntries';
+  type PackedReport,
+  type PackedRow,
+  unpackEntry,
+  unpackReport,
+} from '../../models/packedRow';
 import type {Report} from '../../models/report';
-import {type Instant, SECOND, type Span} from '../../models/time';
+import {type Instant, type Span} from '../../models/time';
 import type {ShownEntry} from '../../models/views';
 import type {SqlValue} from '../ports';
-import {authorIdFromHex} from './authors';
 import {ID_LIST, idList, IF_ANY, secondsOf, toSeconds} from './columns';
 import type {Sql} from './sql';
-
-type ReportRow = [
-  id: string,
-  time: number,
-  traits: number,
-  uncertaintyMin: number,
-  durationSec: number,
-  authorId: string,
-];
-type EntryRow = [
-  ...ReportRow,
-  authorName: string,
-  geyserId: string,
-  confirmCount: number,
-  flagCount: number,
-  edits: number,
-  createdAfter: number,
-  updatedAfter: number,
-  text: string,
-  attachments: string,
-];
 
 const REPORT_COLUMNS =
   'lower(hex(e.id)), e.time, e.traits, e.uncertainty_min, e.duration_sec, lower(hex(a.id))';
@@ -46,46 +24,15 @@ const BY_GEYSER = `geysers g CROSS JOIN entries e ON e.geyser = g.key
 const BY_ID = `entries e CROSS JOIN geysers g ON g.key = e.geyser
   CROSS JOIN authors a ON a.key = e.author`;
 
-const HIDDEN = packTraits({kind: 'eruption', type: null, status: 'hidden'});
-const NOTE = packTraits({kind: 'note', type: null, status: 'active'});
+const HIDDEN = packTraits({status: 'hidden'});
+const NOTE = packTraits({kind: 'note'});
 
-function toEntry(row: EntryRow): ShownEntry {
-  const id = hexToUuid(row[0]);
-  const time = row[1] * SECOND;
-  const createdAt = time + row[11] * SECOND;
-  return {
-    id,
-    serverId: id,
-    geyserId: row[7],
-    kind: kindOf(row[2]),
-    time,
-    uncertaintyMin: row[3],
-    type: typeOf(row[2]),
-    durationSec: row[4] || null,
-    text: row[13] || null,
-    attachments: row[14] ? row[14].split('\n') : [],
-    authorId: authorIdFromHex(row[5]),
-    authorName: row[6],
-    status: statusOf(row[2]),
-    confirmCount: row[8],
-    flagCount: row[9],
-    rev: row[10] + 1,
-    createdAt,
-    updatedAt: createdAt + row[12] * SECOND,
-    syncState: 'synced',
-  };
-}
-
-function toReport(row: ReportRow): Report {
-  return {
-    id: hexToUuid(row[0]),
-    time: row[1] * SECOND,
-    type: typeOf(row[2]),
-    status: statusOf(row[2]),
-    uncertaintyMin: row[3],
-    durationSec: row[4] || null,
-    authorId: authorIdFromHex(row[5]),
-  };
+function toEntry(row: PackedRow): ShownEntry {
+  const entry = unpackEntry(row);
+  return Object.assign(entry, {
+    serverId: entry.id,
+    syncState: 'synced' as const,
+  });
 }
 
 const jsonRows = (columns: string, source: string): string =>
@@ -97,7 +44,7 @@ async function selectEntries(
   source: string,
   ...params: SqlValue[]
 ): Promise<ShownEntry[]> {
-  const rows = await sql.list<EntryRow>(
+  const rows = await sql.list<PackedRow>(
     jsonRows(ENTRY_COLUMNS, source),
     ...params,
   );
@@ -169,14 +116,14 @@ export async function mirroredReports(
   queries: readonly GeyserSpan[],
   limit: number,
 ): Promise<Report[][]> {
-  const lists = await sql.list<ReportRow[]>(
+  const lists = await sql.list<PackedReport[]>(
     REPORTS_OF_EACH,
     limit,
     JSON.stringify(
       queries.map(({geyserId, span}) => [geyserId, ...secondsOf(span)]),
     ),
   );
-  return lists.map(rows => rows.map(toReport));
+  return lists.map(rows => rows.map(unpackReport));
 }
 
 export const mirroredGeyserIds = (sql: Sql, span: Span): Promise<string[]> =>
