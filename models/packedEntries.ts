@@ -37,27 +37,30 @@ const columnsShape = {
 };
 const COLUMNS = Object.keys(columnsShape) as (keyof typeof columnsShape)[];
 
-const isPlaceIn = (list: unknown[]) => (place: number) =>
-  place >= 0 && place < list.length;
+const isPlaceAmong = (count: number) => (place: number) =>
+  place >= 0 && place < count;
+
+/** Each column on its own. */
+export const columnsSchema = z.object({
+  /** Every id as 32 hex digits, end to end. */
+  ids: z.string().regex(/^[0-9a-f]*$/),
+  geyserIds: z.array(geyserIdSchema),
+  authors: z.array(z.tuple([uuidSchema.nullable(), z.string()])),
+  ...columnsShape,
+});
+export type PackedEntries = z.output<typeof columnsSchema>;
+
+export const isWhole = (packed: PackedEntries, earlierAuthors = 0): boolean =>
+  COLUMNS.every(
+    column => packed[column].length * HEX_ID_LENGTH === packed.ids.length,
+  ) &&
+  packed.geyser.every(isPlaceAmong(packed.geyserIds.length)) &&
+  packed.author.every(isPlaceAmong(earlierAuthors + packed.authors.length));
 
 /** Entries as columns, which compress to less than half the size of rows. */
-export const packedEntriesSchema = z
-  .object({
-    /** Every id as 32 hex digits, end to end. */
-    ids: z.string().regex(/^[0-9a-f]*$/),
-    geyserIds: z.array(geyserIdSchema),
-    authors: z.array(z.tuple([uuidSchema.nullable(), z.string()])),
-    ...columnsShape,
-  })
-  .refine(
-    packed =>
-      COLUMNS.every(
-        column => packed[column].length * HEX_ID_LENGTH === packed.ids.length,
-      ) &&
-      packed.geyser.every(isPlaceIn(packed.geyserIds)) &&
-      packed.author.every(isPlaceIn(packed.authors)),
-  );
-export type PackedEntries = z.output<typeof packedEntriesSchema>;
+export const packedEntriesSchema = columnsSchema.refine(packed =>
+  isWhole(packed),
+);
 
 export type Traits = Pick<Entry, 'kind' | 'type' | 'status'>;
 

@@ -50,7 +50,7 @@ export const syncPositionSchema = z.object({
   cursor: stampSchema,
   hasMore: z.boolean(),
   site: siteSchema,
-  /** With `days`: the page holds every entry from here on. */
+  /** With `days`: the page and any parts before it hold every entry from here on. */
   coveredFrom: instantSchema.optional(),
   /** With `slowDays`, if there was room: it also holds every entry since `from`, except of these geysers. */
   slow: z
@@ -64,6 +64,7 @@ export const packedSyncPageSchema = z.object({
   ...syncPositionSchema.shape,
   ...packedRowsSchema.shape,
 });
+export type PackedSyncPage = z.output<typeof packedSyncPageSchema>;
 
 /** Pages run newest first. Each holds every entry from `coveredFrom` up to the request's `to`. */
 export const rangePositionSchema = z.object({

@@ -1,5 +1,3 @@
-import {constants} from 'node:zlib';
-
 import compress from '@fastify/compress';
 import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
@@ -15,6 +13,7 @@ import {MINUTE, SECOND} from '../models/time';
 import {MAX_BODY_BYTES} from '../models/writes';
 import {version} from '../package.json';
 import type {Backend} from './backend';
+import {COMPRESSION} from './http/compression';
 import {errorHandler, notFound} from './http/errors';
 import {API_HEADERS, serveBrowserBuild} from './http/web';
 import {tooManyAttempts} from './refusal';
@@ -24,9 +23,6 @@ import {addDownloadRoutes} from './routes/downloads';
 import {addSiteRoutes} from './routes/site';
 import {addSwitchRoutes} from './routes/switches';
 import {addUploadRoutes} from './routes/uploads';
-
-/** A compressed page fits, so that it takes one trip to the thread pool and not a dozen. */
-const chunkSize = 256 * 1024;
 
 /** Many clients label a request as JSON even when it has no body. */
 function acceptJsonOnly(app: FastifyInstance): void {
@@ -70,13 +66,7 @@ export async function createApp(backend: Backend): Promise<FastifyInstance> {
   acceptJsonOnly(app);
 
   await app.register(helmet, API_HEADERS);
-  await app.register(compress, {
-    encodings: ['br', 'gzip'],
-    // On packed rows this is smaller than gzip, in a third of the time.
-    brotliOptions: {chunkSize, params: {[constants.BROTLI_PARAM_QUALITY]: 2}},
-    zlibOptions: {chunkSize},
-    globalDecompression: false,
-  });
+  await app.register(compress, COMPRESSION);
   await describeApi(app);
   await app.register(web => serveBrowserBuild(web, backend));
   if (backend.standIn) {

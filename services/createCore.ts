@@ -90,7 +90,10 @@ export async function createCore(ports: Ports): Promise<CoreServices> {
     reader,
     sync,
     downloads,
-    account: createAccount(parts),
+    account: createAccount({
+      ...parts,
+      betweenDownloads: work => context.link.inTurn(work),
+    }),
     journal: createJournal(parts, reader),
     queue: createQueue(parts, status),
     storage: createStorage(parts),

@@ -34,6 +34,9 @@ export interface Signal {
   watch(listener: (value: boolean) => void): () => void;
 }
 
+/** How axios sends. `onText` hears all the text of an answer with status 200, piece by piece as it arrives. */
+export type Network = (onText?: (text: string) => void) => AxiosAdapter;
+
 /** Where usage counts and crash reports go. */
 export interface TelemetrySink {
   sendEvents(batch: EventBatch): Promise<void>;
@@ -48,8 +51,7 @@ export interface Ports {
   online: Signal;
   foreground: Signal;
   serverUrl: string;
-  /** Replaces the network in tests. */
-  httpAdapter?: AxiosAdapter;
+  network: Network;
   build: AppBuild;
   /** Replaces the server in development and tests. */
   telemetrySink?: TelemetrySink;

@@ -5,6 +5,7 @@ import {batchTests} from './api/batch';
 import {curationTests} from './api/curation';
 import {entryTests} from './api/entries';
 import {malformedInputTests} from './api/malformedInput';
+import {partTests} from './api/parts';
 import {rangeTests} from './api/range';
 import {responseTests} from './api/responses';
 import {signUpTests} from './api/signUp';
@@ -21,6 +22,7 @@ function apiTests(site: Site) {
   describe('batches and keys', () => batchTests(site));
   describe('/sync', () => syncTests(site));
   describe('/entries', () => rangeTests(site));
+  describe('a page in parts', () => partTests(site));
   describe('curation', () => curationTests(site));
   describe('upkeep', () => upkeepTests(site));
   describe('malformed input', () => malformedInputTests(site));

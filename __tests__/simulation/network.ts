@@ -90,6 +90,8 @@ export class Network {
       () => reject(NO_SIGNAL),
       () => reject(TIMED_OUT),
       () => resolve({...answer, body: cut}),
+      () => resolve({...answer, body: cut, cutBy: NO_SIGNAL}),
+      () => resolve({...answer, body: cut.slice(0, cut.lastIndexOf('\n') + 1)}),
     ])();
   }
 }

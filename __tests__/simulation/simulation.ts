@@ -5,7 +5,7 @@ import type {User} from '../../models/account';
 import {DAY, HOUR, MINUTE, SECOND} from '../../models/time';
 import {createRandom} from '../support/random';
 import {createTestServer, type TestServer} from '../support/server';
-import {adapterFor, type Request, type Transport} from '../support/transport';
+import {networkOf, type Request, type Transport} from '../support/transport';
 import {NOON, QUICK_PASSWORD, transportTo} from '../support/world';
 import {Network} from './network';
 import {UserRecord} from './record';
@@ -89,7 +89,10 @@ class Run implements Scene {
   }
 
   private async deliver(request: Request) {
-    const answer = await this.toServer(request);
+    // With so few entries, only a smaller page has several parts.
+    const limit = this.random.pick([3, 8, 40]);
+    const url = request.url.replace(/limit=\d+(?=&parts)/, `limit=${limit}`);
+    const answer = await this.toServer({...request, url});
     if (request.method === 'POST') {
       const {entries, comments} = await readServer(this.server.store.db);
       [...entries.values(), ...comments].forEach(({text}) =>
@@ -123,7 +126,7 @@ class Run implements Scene {
         now: () => this.now() + clockError,
         newId: random.uuid,
         random: random.next,
-        httpAdapter: adapterFor(this.network.send),
+        network: networkOf(this.network.send),
       });
       this.phones.push(phone);
       await phone.launch();

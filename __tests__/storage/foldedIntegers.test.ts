@@ -9,6 +9,7 @@ afterAll(() => raw.close());
 function throughSqlite(rows: number[][]) {
   const {folded, unfolded} = foldIntegers(
     rows[0].map((_, column) => rows.map(row => row[column])),
+    [...rows.keys()],
   );
   return raw
     .prepare(
@@ -47,5 +48,5 @@ test('columns that just fill one number, or just exceed it, stay exact', () => {
 });
 
 test('a column too wide to be exact is refused', () => {
-  expect(() => foldIntegers([[0, 8e15]])).toThrow('too far apart');
+  expect(() => foldIntegers([[0, 8e15]], [0, 1])).toThrow('too far apart');
 });

@@ -1,6 +1,7 @@
 import {randomUUID} from 'node:crypto';
 
 import type {Ports} from '../../services/ports';
+import {overSockets} from './phoneNetwork';
 import {type NodeDriver, openDriver} from './sqliteDriver';
 
 export function createSwitch(initial: boolean) {
@@ -36,6 +37,7 @@ export function createDevice(overrides: Partial<Ports> & {file?: string} = {}) {
       clear: async () => void (secret = null),
     },
     serverUrl: 'http://127.0.0.1',
+    network: overSockets,
     build: {platform: 'ios', appVersion: '1.0.0'} as Ports['build'],
     now: Date.now,
     newId: (): string => randomUUID(),

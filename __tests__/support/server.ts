@@ -83,7 +83,7 @@ export async function createTestServer(options: TestServerOptions = {}) {
           ...headers,
         },
       });
-      const isJson = `${response.headers['content-type']}`.includes('json');
+      const isJson = `${response.headers['content-type']}`.includes('/json');
       return {
         status: response.statusCode,
         headers: response.headers,

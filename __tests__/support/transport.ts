@@ -1,5 +1,7 @@
-import axios, {type AxiosAdapter, AxiosError} from 'axios';
+import axios, {AxiosError} from 'axios';
 import type {FastifyInstance, InjectOptions} from 'fastify';
+
+import type {Network} from '../../services/ports';
 
 export interface Request {
   method: string;
@@ -13,6 +15,8 @@ export interface Answer {
   status: number;
   headers: Record<string, string>;
   body: string;
+  /** The connection fails once the body has arrived. */
+  cutBy?: AxiosError;
 }
 
 export type Transport = (request: Request) => Promise<Answer>;
@@ -37,15 +41,22 @@ export const injectInto =
     };
   };
 
-export const adapterFor =
-  (transport: Transport): AxiosAdapter =>
+export const networkOf =
+  (transport: Transport): Network =>
+  onText =>
   async config => {
-    const {status, headers, body} = await transport({
+    const {status, headers, body, cutBy} = await transport({
       method: config.method!.toUpperCase(),
       url: axios.getUri({...config, baseURL: undefined}),
       headers: config.headers.toJSON(true) as Request['headers'],
       body: config.data,
     });
+    if (status === 200) {
+      onText?.(body);
+    }
+    if (cutBy) {
+      throw cutBy;
+    }
     return {status, statusText: '', headers, data: body, config};
   };
 

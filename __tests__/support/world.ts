@@ -9,7 +9,7 @@ import {
   type TestServerOptions,
 } from './server';
 import {
-  adapterFor,
+  networkOf,
   type Answer,
   injectInto,
   type Request,
@@ -68,7 +68,7 @@ export async function createWorld(
     const interceptors: {path: string; handle: Interceptor}[] = [];
     const device = createDevice({
       now,
-      httpAdapter: adapterFor(request => {
+      network: networkOf(request => {
         requests.push(request);
         const index = interceptors.findIndex(({path}) =>
           request.url.startsWith(path),

@@ -42,14 +42,18 @@ function refusalFor(error: FastifyError): Refused | undefined {
     : undefined;
 }
 
+export const logFault = (
+  {log}: Backend,
+  {method, routeOptions}: FastifyRequest,
+  fault: unknown,
+): void => log(`${method} ${routeOptions.url} failed: ${describeFault(fault)}`);
+
 export const errorHandler =
-  ({log}: Backend) =>
+  (backend: Backend) =>
   (error: FastifyError, request: FastifyRequest, reply: FastifyReply): void => {
     let refused = refusalFor(error);
     if (!refused) {
-      log(
-        `${request.method} ${request.routeOptions.url} failed: ${describeFault(error)}`,
-      );
+      logFault(backend, request, error);
       refused = refusal(500, 'server_trouble');
     }
     if (refused.retryAfterSec) {

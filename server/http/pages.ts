@@ -1,7 +1,7 @@
 import {z} from 'zod';
 
 import {answerHeadSchema, packedRowsSchema} from '../../models/pages';
-import {packColumns} from '../reading/packing';
+import {createPacker} from '../reading/packing';
 import {plainEntries, plainRowsSchema} from '../reading/plain';
 import type {Rows} from '../reading/rows';
 
@@ -12,8 +12,8 @@ export const JSON_TYPE = 'application/json; charset=utf-8';
 interface PageAnswer {
   /** Both encodings, for the API's description. */
   schema: z.ZodType;
-  /** JSON, to be sent as it is. */
-  encode(page: Rows, format: z.output<typeof formatSchema>): string;
+  /** For one answer. It gives the JSON of the page, or of each of its parts in turn. */
+  encoder(format: z.output<typeof formatSchema>): (page: Rows) => string;
 }
 
 /** The answer of a route that carries rows, with `fields` beside them. */
@@ -25,11 +25,14 @@ export function pageAnswer(fields: z.ZodRawShape): PageAnswer {
   const aroundPacked: z.ZodType = packed.extend({entries: z.unknown()});
   return {
     schema: z.union([plain, packed]),
-    encode: (page, format) =>
-      JSON.stringify(
-        format === 'packed'
-          ? aroundPacked.encode({...page, entries: packColumns(page.entries)})
-          : plain.encode({...page, ...plainEntries(page.entries)}),
-      ),
+    encoder(format) {
+      const pack = createPacker();
+      return page =>
+        JSON.stringify(
+          format === 'packed'
+            ? aroundPacked.encode({...page, entries: pack(page.entries)})
+            : plain.encode({...page, ...plainEntries(page.entries)}),
+        );
+    },
   };
 }

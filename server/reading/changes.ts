@@ -1,6 +1,6 @@
 import {type Expression, sql, type SqlBool} from 'kysely';
 
-import type {AnswerHead, SyncPlace} from '../../models/pages';
+import type {AnswerHead} from '../../models/pages';
 import {type Instant, type Span} from '../../models/time';
 import {readGeysers} from '../database/geysers';
 import {readSite} from '../database/site';
@@ -14,21 +14,21 @@ import {
   readPredictions,
   readWholeEntries,
   type Rows,
+  type SyncPage,
 } from './rows';
-import {readStart, type StartRequest, type StartRows} from './start';
 
 /** How many changed rows one request passes over for a phone that does not hold them. */
 export const SCAN_LIMIT = 50_000;
 
-export interface ChangesRequest extends StartRequest {
-  since?: Instant;
+interface ChangesRequest {
+  since: Instant;
   /** Left out, every change is wanted. */
   held?: Span[];
+  limit: number;
   token?: string;
 }
 
-type Changes = StartRows & {cursor: Instant};
-export type ChangesPage = AnswerHead & Rows & SyncPlace;
+type Changes = Rows & {cursor: Instant};
 
 type Synced = 'entries' | 'predictions' | 'tombstones';
 
@@ -40,8 +40,7 @@ const isHeld = (column: string, held: Span[]): Expression<SqlBool>[] =>
 
 async function readAfter(
   reading: Reading,
-  since: Instant,
-  {held, limit}: ChangesRequest,
+  {since, held, limit}: ChangesRequest,
   {asOf, serverTime: now}: AnswerHead,
 ): Promise<Changes> {
   const {db, userId} = reading;
@@ -100,24 +99,17 @@ async function readAfter(
   };
 }
 
-/** A page of `/sync`. It never splits a commit. */
+/** A page of `/sync` after a cursor. It never splits a commit. */
 export function readChanges(
   store: Store,
   request: ChangesRequest,
-): Promise<ChangesPage> {
+): Promise<SyncPage> {
   return store.read(async db => {
-    const {since} = request;
     const head = await readHead(db, store.now());
     let changes: Changes = {...NO_ROWS, cursor: head.asOf};
-    if (since === undefined || since < head.asOf) {
+    if (request.since < head.asOf) {
       const reading = await readingAs(store, db, request.token);
-      changes =
-        since === undefined
-          ? {
-              ...changes,
-              ...(await readStart(reading, request, head.serverTime)),
-            }
-          : await readAfter(reading, since, request, head);
+      changes = await readAfter(reading, request, head);
     }
     return {
       ...head,

@@ -4,6 +4,7 @@ import type {AnswerHead, GeyserFilter, RangeRequest} from '../../models/pages';
 import type {Instant} from '../../models/time';
 import type {Store} from '../database/store';
 import type {Tables} from '../database/tables';
+import type {PartSource} from './parts';
 import {
   NO_ROWS,
   readHead,
@@ -18,6 +19,8 @@ interface RangeRowsRequest extends RangeRequest {
   limit: number;
   /** Stop at the latest this many entries. */
   latest?: number;
+  /** A full page is read in so many parts. */
+  parts?: number;
 }
 
 type RangeRows = Rows & {coveredFrom: Instant; hasMore: boolean};
@@ -83,14 +86,32 @@ export async function readRangeRows(
   };
 }
 
-/** A page of `/entries`. */
-export function readRange(
-  store: Store,
-  request: RangeRowsRequest & {token?: string},
-): Promise<AnswerHead & RangeRows> {
-  return store.read(async db => {
-    const head = await readHead(db, store.now());
-    const reading = await readingAs(store, db, request.token);
-    return {...head, ...(await readRangeRows(reading, request))};
-  });
+/** The same page, newest part first. */
+export async function* readRangeParts(
+  reading: Reading,
+  {parts = 1, ...request}: RangeRowsRequest,
+): AsyncGenerator<RangeRows> {
+  let {to, limit: room} = request;
+  for (let left = parts; left > 0 && room > 0; left--) {
+    const limit = Math.ceil(room / left);
+    const part = await readRangeRows(reading, {...request, to, limit});
+    yield part;
+    to = part.coveredFrom;
+    room = part.hasMore ? room - part.entries.seconds.length : 0;
+  }
 }
+
+/** A page of `/entries`. */
+export const readRange =
+  (
+    store: Store,
+    request: RangeRowsRequest & {token?: string},
+  ): PartSource<AnswerHead & RangeRows> =>
+  onPart =>
+    store.read(async db => {
+      const head = await readHead(db, store.now());
+      const reading = await readingAs(store, db, request.token);
+      for await (const part of readRangeParts(reading, request)) {
+        await onPart({...head, ...part});
+      }
+    });

@@ -1,7 +1,7 @@
 import type {SelectQueryBuilder} from 'kysely';
 
 import type {Comment, Reaction} from '../../models/entry';
-import type {AnswerHead, PackedRows} from '../../models/pages';
+import type {AnswerHead, PackedRows, SyncPlace} from '../../models/pages';
 import type {Prediction} from '../../models/prediction';
 import type {Instant} from '../../models/time';
 import {userOfToken} from '../accounts/sessions';
@@ -34,6 +34,7 @@ export async function readingAs(
 }
 
 export type Rows = Omit<PackedRows, 'entries'> & {entries: EntryColumns};
+export type SyncPage = AnswerHead & Rows & SyncPlace;
 
 export const NO_ROWS: Rows = {
   geysers: [],

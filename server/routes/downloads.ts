@@ -9,13 +9,17 @@ import {
 import {instantSchema, stampSchema} from '../../models/time';
 import type {Backend} from '../backend';
 import {type Api, ERRORS, TAKES_TOKEN, tokenOf} from '../http/api';
+import {answerInLines} from '../http/lines';
 import {formatSchema, JSON_TYPE, pageAnswer} from '../http/pages';
 import {readChanges} from '../reading/changes';
+import {allParts} from '../reading/parts';
 import {readRange} from '../reading/range';
+import {readStart, readStartInParts} from '../reading/start';
 
 const MAX_PAGE_SIZE = 10_000;
 const MAX_GEYSER_IDS = 500;
 const MAX_DAYS = 366;
+const MAX_PARTS = 16;
 
 const countSchema = z.coerce
   .number()
@@ -33,12 +37,21 @@ const geyserIdsSchema = z
 
 const daysSchema = z.coerce.number().int().min(0).max(MAX_DAYS).optional();
 
+const partsSchema = z.coerce
+  .number()
+  .int()
+  .min(1)
+  .max(MAX_PARTS)
+  .optional()
+  .describe('The answer is then one JSON text on each line, newest part first');
+
 const syncQuerySchema = z
   .object({
     since: stampSchema.optional(),
     held: heldSchema.optional(),
     days: daysSchema,
     slowDays: daysSchema,
+    parts: partsSchema,
     limit: countSchema,
     format: formatSchema,
   })
@@ -49,6 +62,10 @@ const syncQuerySchema = z
   .refine(({days, slowDays}) => slowDays === undefined || days !== undefined, {
     path: ['slowDays'],
     error: 'It needs "days"',
+  })
+  .refine(({days, parts}) => parts === undefined || days !== undefined, {
+    path: ['parts'],
+    error: 'It needs "days"',
   });
 
 const rangeQuerySchema = z
@@ -58,6 +75,7 @@ const rangeQuerySchema = z
     only: geyserIdsSchema,
     except: geyserIdsSchema,
     latest: countSchema,
+    parts: partsSchema,
     limit: countSchema,
     format: formatSchema,
   })
@@ -72,12 +90,17 @@ const rangeQuerySchema = z
   .refine(({latest, only}) => !latest || only?.length === 1, {
     path: ['latest'],
     error: 'It needs "only" with exactly one geyser',
+  })
+  .refine(({latest, parts}) => !latest || !parts, {
+    path: ['parts'],
+    error: 'It cannot go with "latest"',
   });
 
 const syncAnswer = pageAnswer(syncPositionSchema.shape);
 const rangeAnswer = pageAnswer(rangePositionSchema.shape);
 
-export function addDownloadRoutes(api: Api, {store, pageSize}: Backend): void {
+export function addDownloadRoutes(api: Api, backend: Backend): void {
+  const {store, pageSize} = backend;
   api.get(
     '/sync',
     {
@@ -89,10 +112,17 @@ export function addDownloadRoutes(api: Api, {store, pageSize}: Backend): void {
       },
     },
     async (request, reply) => {
-      const {format, limit = pageSize, ...query} = request.query;
-      const token = tokenOf(request);
-      const page = await readChanges(store, {...query, limit, token});
-      return reply.type(JSON_TYPE).send(syncAnswer.encode(page, format));
+      const {format, since, limit = pageSize, ...rest} = request.query;
+      const query = {...rest, limit, token: tokenOf(request)};
+      const encode = syncAnswer.encoder(format);
+      if (query.parts) {
+        const parts = readStartInParts(store, query);
+        return answerInLines(backend, reply, parts, encode);
+      }
+      const page = await (since === undefined
+        ? readStart(store, query)
+        : readChanges(store, {...query, since}));
+      return reply.type(JSON_TYPE).send(encode(page));
     },
   );
 
@@ -110,8 +140,13 @@ export function addDownloadRoutes(api: Api, {store, pageSize}: Backend): void {
     async (request, reply) => {
       const {format, limit = pageSize, ...query} = request.query;
       const token = tokenOf(request);
-      const page = await readRange(store, {...query, limit, token});
-      return reply.type(JSON_TYPE).send(rangeAnswer.encode(page, format));
+      const parts = readRange(store, {...query, limit, token});
+      const encode = rangeAnswer.encoder(format);
+      if (query.parts) {
+        return answerInLines(backend, reply, parts, encode);
+      }
+      const [page] = await allParts(parts);
+      return reply.type(JSON_TYPE).send(encode(page));
     },
   );
 }

@@ -169,7 +169,7 @@ export function addUploadRoutes(api: Api, backend: Backend): void {
       const answer = await applyBatch(backend, caller, request.body.writes);
       return reply
         .type(JSON_TYPE)
-        .send(batchAnswer.encode(answer, request.query.format));
+        .send(batchAnswer.encoder(request.query.format)(answer));
     },
   );
 }

@@ -45,9 +45,16 @@ interface Parts {
   db: Database;
   session: Session;
   syncSoon(): void;
+  betweenDownloads(work: () => Promise<void>): Promise<void>;
 }
 
-export function createAccount({api, db, session, syncSoon}: Parts): Account {
+export function createAccount({
+  api,
+  db,
+  session,
+  syncSoon,
+  betweenDownloads,
+}: Parts): Account {
   // A stranger can sign up with the same address. The password tells the server which sign-up a code confirms.
   let unconfirmed: SignIn | null = null;
   const passwordFor = (email: string): string | undefined =>
@@ -120,7 +127,8 @@ export function createAccount({api, db, session, syncSoon}: Parts): Account {
         path: '/account',
         answer: doneSchema,
       });
-      await db.write(tx => eraseAccount(tx, id));
+      // The parts of a download share their authors, so none may vanish between two of them.
+      await betweenDownloads(() => db.write(tx => eraseAccount(tx, id)));
       await session.endIfErased();
       syncSoon();
     },

@@ -5,6 +5,7 @@ import {type ApiError, errorAnswerSchema} from '../../models/problem';
 import {SECOND} from '../../models/time';
 import type {Ports} from '../ports';
 import {describeProblem, Refusal} from '../refusal';
+import {Lines} from './lines';
 
 /** Long enough for a full page on a weak signal. */
 const TIMEOUT = 45 * SECOND;
@@ -18,10 +19,15 @@ export interface ApiRequest<Answer> {
   signal?: AbortSignal;
   /** An answer of any other shape, such as a hotel portal's page, counts as no answer. */
   answer: z.ZodType<Answer>;
+  /**
+   * For an answer that has a part on each line. It is handed each while the next travels, and has dealt
+   * with all that arrived before the request resolves with the last, or rejects.
+   */
+  onPart?(part: Answer): Promise<void>;
 }
 
 export interface Api {
-  /** Rejects with an `ApiRefusal`. */
+  /** Rejects with an `ApiRefusal`, or with what `onPart` threw. */
   request<Answer>(request: ApiRequest<Answer>): Promise<Answer>;
 }
 
@@ -45,6 +51,17 @@ export class ApiRefusal extends Refusal {
 
 const CONNECTION_NEEDED = describeProblem({code: 'connection_needed'});
 
+const noAnswer = (isOversized: boolean): ApiRefusal =>
+  new ApiRefusal(CONNECTION_NEEDED, {status: null, retryAfter: 0, isOversized});
+
+function jsonOf(text: string): unknown {
+  try {
+    return JSON.parse(text);
+  } catch {
+    return undefined;
+  }
+}
+
 /** `Retry-After` is either seconds or a date, which is by the sender's clock. */
 function retryAfterOf({headers}: AxiosResponse): number {
   const value = String(headers['retry-after'] ?? '');
@@ -57,7 +74,7 @@ function retryAfterOf({headers}: AxiosResponse): number {
 function refusalFor(response: AxiosResponse): ApiRefusal {
   const error =
     response.status >= 400
-      ? errorAnswerSchema.safeParse(response.data).data?.error
+      ? errorAnswerSchema.safeParse(jsonOf(response.data)).data?.error
       : undefined;
   return new ApiRefusal(error ?? CONNECTION_NEEDED, {
     status: error ? response.status : null,
@@ -66,45 +83,75 @@ function refusalFor(response: AxiosResponse): ApiRefusal {
   });
 }
 
-export function createApi(
-  ports: Pick<Ports, 'serverUrl' | 'httpAdapter'>,
-): Api {
+export function createApi(ports: Pick<Ports, 'serverUrl' | 'network'>): Api {
   const http = axios.create({
     baseURL: ports.serverUrl,
     allowAbsoluteUrls: false,
-    adapter: ports.httpAdapter,
     timeout: TIMEOUT,
     transitional: {clarifyTimeoutError: true},
     validateStatus: null,
+    responseType: 'text',
   });
 
-  return {
-    async request({method, path, params, body, token, signal, answer}) {
-      const response = await http
-        .request({
-          method,
-          url: path,
-          params,
-          data: body,
-          signal,
-          headers: {
-            ...(token && {Authorization: `Bearer ${token}`}),
-            ...(body === undefined && {'Content-Type': false}),
-          },
-        })
-        .catch((error: unknown) => {
-          throw new ApiRefusal(CONNECTION_NEEDED, {
-            status: null,
-            retryAfter: 0,
-            isOversized:
-              axios.isAxiosError(error) && error.code === 'ETIMEDOUT',
-          });
-        });
-      const parsed = answer.safeParse(response.data);
-      if (response.status >= 300 || !parsed.success) {
-        throw refusalFor(response);
+  const send = (
+    {method, path, params, body, token, signal}: ApiRequest<unknown>,
+    onText?: (text: string) => void,
+  ): Promise<AxiosResponse> =>
+    http
+      .request({
+        method,
+        url: path,
+        params,
+        data: body,
+        signal,
+        headers: {
+          ...(token && {Authorization: `Bearer ${token}`}),
+          ...(body === undefined && {'Content-Type': false}),
+        },
+        adapter: ports.network(onText),
+      })
+      .catch((error: unknown) => {
+        throw noAnswer(axios.isAxiosError(error) && error.code === 'ETIMEDOUT');
+      });
+
+  async function requestWhole<Answer>(
+    request: ApiRequest<Answer>,
+  ): Promise<Answer> {
+    const response = await send(request);
+    const parsed = request.answer.safeParse(jsonOf(response.data));
+    if (response.status >= 300 || !parsed.success) {
+      throw refusalFor(response);
+    }
+    return parsed.data;
+  }
+
+  async function requestParts<Answer>(
+    request: ApiRequest<Answer>,
+  ): Promise<Answer> {
+    let last: Answer | undefined;
+    let response: AxiosResponse;
+    const lines = new Lines(async line => {
+      const parsed = request.answer.safeParse(jsonOf(line));
+      if (!parsed.success) {
+        throw noAnswer(false);
       }
-      return parsed.data;
-    },
+      last = parsed.data;
+      await request.onPart?.(last);
+    });
+    try {
+      response = await send(request, lines.add);
+      // The last line need not end in a line feed.
+      lines.add('\n');
+    } finally {
+      await lines.done();
+    }
+    if (last === undefined) {
+      throw refusalFor(response);
+    }
+    return last;
+  }
+
+  return {
+    request: request => (request.onPart ? requestParts : requestWhole)(request),
   };
 }

@@ -27,21 +27,25 @@ export async function indexedAuthorKeyOf(
   return key;
 }
 
+type Author = readonly [id: string | null, name: string];
+
+/** An object whose keys may repeat. `json_each` gives its members without parsing each again, as it must a pair. */
+const namesById = (authors: readonly Author[]): string =>
+  `{${authors.map(([id, name]) => `"${id ?? ''}":${JSON.stringify(name)}`).join()}}`;
+
+/** Adds those that are new. */
 export async function authorKeysOf(
   sql: Sql,
-  authors: readonly (readonly [id: string | null, name: string])[],
+  authors: readonly Author[],
 ): Promise<number[]> {
-  const list = JSON.stringify(
-    authors.map(([id, name]) => [uuidToHex(id ?? ''), name]),
-  );
+  const names = namesById(authors);
   await sql.run(
-    `INSERT OR IGNORE INTO authors (id, name)
-    SELECT unhex(value ->> 0), value ->> 1 FROM json_each(?)`,
-    list,
+    `INSERT OR IGNORE INTO authors (id, name) SELECT unhex(key, '-'), value FROM json_each(?)`,
+    names,
   );
   return sql.list(
-    `SELECT json_group_array(a.key ORDER BY j.key) FROM json_each(?) j
-    CROSS JOIN authors a ON a.id = unhex(j.value ->> 0) AND a.name = j.value ->> 1`,
-    list,
+    `SELECT json_group_array(a.key ORDER BY j.id) FROM json_each(?) j
+    CROSS JOIN authors a ON a.id = unhex(j.key, '-') AND a.name = j.value`,
+    names,
   );
 }

@@ -1,7 +1,7 @@
 import {hexIdAt, type PackedEntries} from '../../models/packedEntries';
-import {type Instant, SECOND, type Span} from '../../models/time';
+import type {Span} from '../../models/time';
 import {authorKeyOf, authorKeysOf} from './authors';
-import {ID_LIST, idList, secondsOf, TEXT_LIST, toSeconds} from './columns';
+import {ID_LIST, idList, secondsOf, TEXT_LIST} from './columns';
 import {foldIntegers} from './foldedIntegers';
 import {geyserKeysOf} from './geysers';
 import type {Sql} from './sql';
@@ -9,27 +9,24 @@ import type {Sql} from './sql';
 /** Few enough that preparing them never holds up a frame for long. */
 const ROWS_AT_ONCE = 2500;
 
-/** The time of each entry in a page. */
-export function timesOf(packed: PackedEntries): Instant[] {
+/** The time of each entry in a page, in seconds. */
+export function secondsIn(packed: PackedEntries): number[] {
   let seconds = 0;
-  return packed.timeStep.map(step => (seconds += step) * SECOND);
+  return packed.timeStep.map(step => (seconds += step));
 }
 
-/** Stores the entries at these places. `integers` are the page's columns for the statement's first names. */
+/** Stores the entries at these places. `integers` are the page's columns, under the table's names. */
 async function storeRows(
   sql: Sql,
   packed: PackedEntries,
-  integers: number[][],
+  integers: Record<string, number[]>,
   places: number[],
 ): Promise<void> {
   const {text, attachments} = packed;
-  const {folded, unfolded} = foldIntegers(
-    integers.map(column => places.map(place => column[place])),
-  );
+  const {folded, unfolded} = foldIntegers(Object.values(integers), places);
   // OFFSET keeps SQLite from merging the subquery, so each number is read once and not once per column.
   await sql.run(
-    `REPLACE INTO entries (geyser, time, author, traits, uncertainty_min, duration_sec,
-      confirm_count, flag_count, edits, created_after, updated_after, id, text, attachments)
+    `REPLACE INTO entries (${Object.keys(integers).join()}, id, text, attachments)
     SELECT ${unfolded.sql}, substr(unhex(?), 1 + key * 16, 16),
       iif(has_links, value ->> 0, value), iif(has_links, value ->> 1, '')
     FROM (SELECT key, value, type = 'array' AS has_links, ${folded.sql}
@@ -45,35 +42,53 @@ async function storeRows(
   );
 }
 
-/** Stores the page's entries, or those at the places that `keep` accepts. */
+/** Places by geyser and then by time, so that each row lands beside the last. */
+function inTableOrder(
+  geyserKeys: number[],
+  keep: (index: number) => boolean,
+): number[] {
+  const placesByKey: Record<number, number[]> = {};
+  geyserKeys.forEach((key, place) => {
+    if (keep(place)) {
+      (placesByKey[key] ??= []).push(place);
+    }
+  });
+  // Integer keys come in rising order, and `flat` is slow.
+  return ([] as number[]).concat(...Object.values(placesByKey));
+}
+
+interface StoreOptions {
+  /** Only the entries at the places that it accepts are stored. */
+  keep?(index: number): boolean;
+  /** Those of the answer's earlier parts. The keys of this one's authors are added. */
+  authorKeys?: number[];
+}
+
 export async function storeEntries(
   sql: Sql,
   packed: PackedEntries,
-  keep: (index: number) => boolean = () => true,
+  {keep = () => true, authorKeys = []}: StoreOptions,
 ): Promise<void> {
   if (!packed.ids) {
     return;
   }
   const geyserKeys = await geyserKeysOf(sql, packed.geyserIds);
-  const authorKeys = await authorKeysOf(sql, packed.authors);
+  authorKeys.push(...(await authorKeysOf(sql, packed.authors)));
   const geysers = packed.geyser.map(place => geyserKeys[place]);
-  const integers = [
-    geysers,
-    timesOf(packed).map(toSeconds),
-    packed.author.map(place => authorKeys[place]),
-    packed.traits,
-    packed.uncertaintyMin,
-    packed.durationSec,
-    packed.confirmCount,
-    packed.flagCount,
-    packed.edits,
-    packed.createdAfter,
-    packed.updatedAfter,
-  ];
-  // In the table's own order, each row lands beside the last.
-  const kept = [...geysers.keys()]
-    .filter(keep)
-    .sort((a, b) => geysers[a] - geysers[b]);
+  const integers = {
+    geyser: geysers,
+    time: secondsIn(packed),
+    author: packed.author.map(place => authorKeys[place]),
+    traits: packed.traits,
+    uncertainty_min: packed.uncertaintyMin,
+    duration_sec: packed.durationSec,
+    confirm_count: packed.confirmCount,
+    flag_count: packed.flagCount,
+    edits: packed.edits,
+    created_after: packed.createdAfter,
+    updated_after: packed.updatedAfter,
+  };
+  const kept = inTableOrder(geysers, keep);
   for (let start = 0; start < kept.length; start += ROWS_AT_ONCE) {
     await storeRows(
       sql,
@@ -100,15 +115,19 @@ export async function removeEntries(
   return new Map(found);
 }
 
-/** Removes these geysers' entries in a span, with their comments and the park's predictions. */
+/** Removes a span's entries, of these geysers or of all, with their comments and the park's predictions. */
 export async function removeSpan(
   sql: Sql,
   span: Span,
-  geyserIds: readonly string[],
+  geyserIds?: readonly string[],
 ): Promise<void> {
-  const ofGeysers = `geyser IN (SELECT key FROM geysers WHERE id IN ${TEXT_LIST})`;
+  const named = geyserIds ? `WHERE id IN ${TEXT_LIST}` : '';
+  const ofGeysers = `geyser IN (SELECT key FROM geysers ${named})`;
   const entries = `entries WHERE ${ofGeysers} AND time >= ? AND time < ?`;
-  const params = [JSON.stringify(geyserIds), ...secondsOf(span)];
+  const params = [
+    ...(geyserIds ? [JSON.stringify(geyserIds)] : []),
+    ...secondsOf(span),
+  ];
   await sql.run(
     `DELETE FROM comments WHERE entry IN (SELECT id FROM ${entries})`,
     ...params,

@@ -63,9 +63,8 @@ export async function cutFromFact(
   name: 'staleSpans' | 'purgeSpans',
   cut: Span,
 ): Promise<void> {
-  await writeFact(
-    sql,
-    name,
-    withoutSpan((await readFact(sql, name)) ?? [], cut),
-  );
+  const spans = await readFact(sql, name);
+  if (spans?.length) {
+    await writeFact(sql, name, withoutSpan(spans, cut));
+  }
 }

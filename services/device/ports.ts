@@ -7,6 +7,7 @@ import {createMemorySink} from '../telemetry/sinks';
 import {claimStorage} from './claimStorage';
 import {appBuild} from './deviceInfo';
 import {keychain} from './keychain';
+import {network} from './network';
 import {serverUrl} from './serverUrl';
 import {foreground, online} from './signals';
 import {openSqlite} from './sqlite';
@@ -27,6 +28,7 @@ export async function openDevicePorts(): Promise<Ports> {
     online,
     foreground,
     serverUrl: address,
+    network,
     build: appBuild,
     telemetrySink: __DEV__ ? createMemorySink() : undefined,
     now: () => Date.now(),

@@ -3,7 +3,6 @@ import {secondsOf} from '../database/columns';
 import type {Transact} from '../database/database';
 import {removeSpan} from '../database/entryStorage';
 import {cutFromFact, readFact} from '../database/facts';
-import {readGeyserIds} from '../database/geysers';
 import {removeOrphanReactions} from '../database/reactions';
 import type {Sql, Transaction} from '../database/sql';
 import {Refusal} from '../refusal';
@@ -45,7 +44,7 @@ async function purgeStep(tx: Transaction, share: number): Promise<boolean> {
     span,
     Math.ceil((LONGEST_SLICE * share) / SECOND) * SECOND,
   );
-  await removeSpan(tx, slice, await readGeyserIds(tx));
+  await removeSpan(tx, slice);
   await removeOrphanReactions(tx);
   await cutFromFact(tx, 'purgeSpans', slice);
   return true;

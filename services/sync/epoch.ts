@@ -10,7 +10,6 @@ import {
   type SyncPosition,
   writeFact,
 } from '../database/facts';
-import {readGeyserIds} from '../database/geysers';
 import {Holdings} from '../database/holdings';
 import {storeSalvage} from '../database/salvage';
 import type {Transaction} from '../database/sql';
@@ -27,9 +26,8 @@ async function beginRebuild(tx: Transaction): Promise<void> {
     await storeSalvage(tx, await mirroredByAuthor(tx, key, all));
   }
   const held = (await Holdings.read(tx)).ofAny();
-  const geyserIds = await readGeyserIds(tx);
   for (const unheld of gapsIn(ALL_TIME, held)) {
-    await removeSpan(tx, unheld, geyserIds);
+    await removeSpan(tx, unheld);
   }
   await tx.run('DELETE FROM reactions');
   await writeFact(tx, 'reactionsLoadedFor', null);

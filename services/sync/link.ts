@@ -75,10 +75,17 @@ export class Link {
       });
     }
     const sentAt = this.now();
+    const {onPart} = request;
     try {
-      const answer = await this.session.request(credentials, {
+      const answer = await this.session.request<Answer>(credentials, {
         ...request,
         params: {...request.params, format: 'packed'},
+        onPart:
+          onPart &&
+          (part => {
+            this.noteServerTime(part.serverTime, sentAt);
+            return onPart(part);
+          }),
       });
       this.noteServerTime(answer.serverTime, sentAt);
       return answer;

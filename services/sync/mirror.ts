@@ -1,6 +1,6 @@
 import {hexIdAt} from '../../models/packedEntries';
 import type {PackedRows, RangeRequest} from '../../models/pages';
-import type {Instant} from '../../models/time';
+import {type Instant, SECOND} from '../../models/time';
 import {monthsIn} from '../../rules/storage';
 import {contains} from '../../rules/spans';
 import {eraseAccount} from '../database/accounts';
@@ -8,8 +8,8 @@ import {storeComments} from '../database/comments';
 import {
   removeEntries,
   removeSpan,
+  secondsIn,
   storeEntries,
-  timesOf,
 } from '../database/entryStorage';
 import {
   cutFromFact,
@@ -39,8 +39,8 @@ async function storeChangedEntries(
   {entries, comments, reactions, deleted}: PackedRows,
   answersUpload: boolean,
 ): Promise<void> {
-  const times = timesOf(entries);
-  const changedIds = times.map((_time, index) => hexIdAt(entries, index));
+  const seconds = secondsIn(entries);
+  const changedIds = seconds.map((_time, index) => hexIdAt(entries, index));
   const deletedIds = deleted.flatMap(({kind, id}) =>
     kind === 'entry' ? id : [],
   );
@@ -52,15 +52,15 @@ async function storeChangedEntries(
   const heldSpans = entries.geyserIds.map(id => holdings.of(id));
   const accountIds = await readAccountIds(tx);
   const isOwn = entries.authors.map(([id]) => accountIds.includes(id ?? ''));
-  const keeps = (index: number): boolean =>
+  const keep = (index: number): boolean =>
     heldSpans[entries.geyser[index]].some(span =>
-      contains(span, times[index]),
+      contains(span, seconds[index] * SECOND),
     ) ||
     // What a user has sent must not vanish because its day was never downloaded.
     (isOwn[entries.author[index]] &&
       (answersUpload || formerGeysers.has(changedIds[index])));
 
-  await storeEntries(tx, entries, keeps);
+  await storeEntries(tx, entries, {keep});
   await storeComments(tx, comments);
   await storeReactions(tx, reactions);
   await removeOrphanReactions(tx);
@@ -94,15 +94,15 @@ async function claimRange(
   now: Instant,
 ): Promise<void> {
   const geyserIds =
-    only ?? (await readGeyserIds(tx)).filter(id => !except?.includes(id));
+    only ??
+    (except && (await readGeyserIds(tx)).filter(id => !except.includes(id)));
   await removeSpan(tx, span, geyserIds);
 
-  const isForAll = !only && !except;
   const holdings = await Holdings.read(tx);
-  holdings.add(span, isForAll ? undefined : geyserIds);
+  holdings.add(span, geyserIds);
   await holdings.write(tx);
   await cutFromFact(tx, 'purgeSpans', span);
-  if (isForAll) {
+  if (!geyserIds) {
     await cutFromFact(tx, 'staleSpans', span);
   }
   const months = monthsIn({from: span.from, to: Math.min(span.to, now)});
@@ -119,12 +119,13 @@ export async function applyRanges(
   ranges: readonly RangeRequest[],
   rows: PackedRows,
   now: Instant,
+  authorKeys?: number[],
 ): Promise<void> {
   await applyGeysers(tx, rows);
   for (const range of ranges) {
     await claimRange(tx, range, now);
   }
-  await storeEntries(tx, rows.entries);
+  await storeEntries(tx, rows.entries, {authorKeys});
   await storeComments(tx, rows.comments);
   await storeReactions(tx, rows.reactions);
   await removeOrphanReactions(tx);

@@ -1,15 +1,23 @@
+import {rangePartsSchema} from '../../models/pageParts';
 import {
   type PackedRangePage,
   packedRangePageSchema,
   type RangeRequest,
 } from '../../models/pages';
 import {type Instant, SECOND, type Span, toIso} from '../../models/time';
+import {contains} from '../../rules/spans';
 import type {SyncContext} from './context';
 import {admitAnswer} from './epoch';
+import type {Link} from './link';
 import {applyRanges} from './mirror';
 
-/** A cut wastes less of a small page. A large one is quicker to store, and follows a page that came quickly. */
 export const SMALL_PAGE = 4000;
+/** A part is about 3 seconds of a weak signal, which is all that a cut can waste. */
+export const smallPage = (link: Link): {limit: number; parts: number} => ({
+  limit: link.portionOf(SMALL_PAGE),
+  parts: 4,
+});
+/** It is quicker to store, and follows a page that came quickly. */
 const LARGE_PAGE = 10_000;
 const QUICKLY = 2 * SECOND;
 
@@ -19,69 +27,77 @@ export interface RangeOptions {
   signal?: AbortSignal;
 }
 
-function requestPage(
-  {link, session}: SyncContext,
-  {from, to, only, except}: RangeRequest,
-  size: number,
-  signal?: AbortSignal,
-): Promise<PackedRangePage> {
-  const page = link.request(session.credentials, {
-    method: 'GET',
-    path: '/entries',
-    params: {
-      from: toIso(from),
-      to: toIso(to),
-      only: only?.join(','),
-      except: except?.join(',') || undefined,
-      limit: link.portionOf(size),
-    },
-    signal,
-    answer: packedRangePageSchema.refine(
-      ({coveredFrom}) => coveredFrom >= from && coveredFrom < to,
-    ),
-  });
-  // A page that was asked for ahead is abandoned if storing the one before it fails.
-  page.catch(() => undefined);
-  return page;
-}
+const queryOf = ({from, to, only, except}: RangeRequest) => ({
+  from: toIso(from),
+  to: toIso(to),
+  only: only?.join(','),
+  except: except?.join(',') || undefined,
+});
 
-/** Stores pages until the range is done or a sync wants the link. Returns how far back it got. */
+/** One turn of the link: a small page, and large ones for as long as they come quickly and no sync waits. */
 async function downloadForOneTurn(
-  context: SyncContext,
+  {db, link, session}: SyncContext,
   range: RangeRequest,
-  onPage: (coveredFrom: Instant) => void,
+  onStored: (coveredFrom: Instant) => void,
   signal?: AbortSignal,
-): Promise<Instant> {
-  const {db, link} = context;
-  let {to} = range;
+): Promise<void> {
+  const entries = {method: 'GET', path: '/entries', signal} as const;
+  let rest = range;
   let askedAt = link.serverNow();
-  let next: Promise<PackedRangePage> | null = requestPage(
-    context,
-    range,
-    SMALL_PAGE,
-    signal,
-  );
-  while (next) {
-    const page: PackedRangePage = await next;
-    const covered = {...range, from: page.coveredFrom, to};
-    to = page.coveredFrom;
-    const size = link.serverNow() - askedAt < QUICKLY ? LARGE_PAGE : SMALL_PAGE;
-    askedAt = link.serverNow();
-    // The next page travels while this one is stored.
-    next =
-      to > range.from && !link.isWanted
-        ? requestPage(context, {...range, to}, size, signal)
-        : null;
+  const advances = (page: PackedRangePage): boolean =>
+    contains(rest, page.coveredFrom);
+
+  function take(page: PackedRangePage): RangeRequest {
+    const covered = {...rest, from: page.coveredFrom};
+    rest = {...rest, to: page.coveredFrom};
+    return covered;
+  }
+
+  async function store(
+    covered: RangeRequest,
+    page: PackedRangePage,
+    authorKeys?: number[],
+  ): Promise<void> {
     await db.writeDownloaded(async tx => {
       await admitAnswer(tx, page);
-      await applyRanges(tx, [covered], page, link.serverNow());
+      await applyRanges(tx, [covered], page, link.serverNow(), authorKeys);
     });
-    onPage(to);
+    onStored(covered.from);
   }
-  return to;
+
+  function requestLargePage(): Promise<PackedRangePage> | null {
+    const wasQuick = link.serverNow() - askedAt < QUICKLY;
+    if (!wasQuick || rest.to <= rest.from || link.isWanted) {
+      return null;
+    }
+    askedAt = link.serverNow();
+    const page = link.request(session.credentials, {
+      ...entries,
+      params: {...queryOf(rest), limit: link.portionOf(LARGE_PAGE)},
+      answer: packedRangePageSchema.refine(advances),
+    });
+    // A page that was asked for ahead is abandoned if storing the one before it fails.
+    page.catch(() => undefined);
+    return page;
+  }
+
+  const authorKeys: number[] = [];
+  await link.request(session.credentials, {
+    ...entries,
+    params: {...queryOf(rest), ...smallPage(link)},
+    answer: rangePartsSchema().refine(advances),
+    onPart: part => store(take(part), part, authorKeys),
+  });
+  for (let next = requestLargePage(); next;) {
+    const page: PackedRangePage = await next;
+    const covered = take(page);
+    // The next page travels while this one is stored.
+    next = requestLargePage();
+    await store(covered, page);
+  }
 }
 
-/** Downloads the spans newest first. Each page is held once it is stored, so a cut loses nothing. */
+/** Downloads the spans newest first. What is stored is held at once, so a cut download resumes. */
 export async function downloadSpans(
   context: SyncContext,
   spans: readonly Span[],
@@ -94,12 +110,15 @@ export async function downloadSpans(
   const total = spans.reduce((sum, {from, to}) => sum + lengthOf(from, to), 0);
   let done = 0;
   for (const span of [...spans].reverse()) {
-    const onPage = (coveredFrom: Instant): void =>
-      onProgress?.((done + lengthOf(coveredFrom, span.to)) / total);
-    for (let {to} = span; to > span.from;) {
+    let {to} = span;
+    const onStored = (coveredFrom: Instant): void => {
+      to = coveredFrom;
+      onProgress?.((done + lengthOf(to, span.to)) / total);
+    };
+    while (to > span.from) {
       const range = {...filter, from: span.from, to};
-      to = await context.link.inTurn(() =>
-        downloadForOneTurn(context, range, onPage, signal),
+      await context.link.inTurn(() =>
+        downloadForOneTurn(context, range, onStored, signal),
       );
     }
     done += lengthOf(span.from, span.to);

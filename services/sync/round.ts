@@ -51,10 +51,10 @@ export async function syncRound(
 
   const recent = step('recent');
   await closeLongAbsence(context, now());
-  let hasMore = await pullPage(context);
+  let hasMore = await pullPage(context, recent);
   await downloadRecent(context, recent);
   while (hasMore) {
-    hasMore = await pullPage(context);
+    hasMore = await pullPage(context, recent);
   }
   await context.db.writeDownloaded(async tx => {
     const serverTime = context.link.serverNow();

@@ -81,6 +81,11 @@ async function uploadAs(
   credentials: Credentials | null,
 ): Promise<boolean> {
   const {db, link, session} = context;
+  const readQueue = (): Promise<QueuedWrite[]> =>
+    db.read(sql => readWritesBy(sql, credentials?.userId ?? null));
+  if ((await readQueue()).length === 0) {
+    return false;
+  }
   const sentKeys = new Set<string>();
   const isCurrent = (): boolean =>
     credentials === null || credentials === session.credentials;
@@ -89,10 +94,9 @@ async function uploadAs(
       async () => isCurrent() && uploadBatch(context, credentials, sentKeys),
     )
   );
-  const left = await db.read(sql =>
-    readWritesBy(sql, credentials?.userId ?? null),
+  return (await readQueue()).some(
+    item => !item.error && sentKeys.has(item.key),
   );
-  return left.some(item => !item.error && sentKeys.has(item.key));
 }
 
 /** Returns whether the server left any write unsettled. */
