@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
-import {FOREVER, MINUTE, toIso} from '../../models/time';
-import {spanOfMonth} from '../../rules/parkTime';
+import {DAY, FOREVER, MINUTE, toIso} from '../../models/time';
+import {spanOfDay, spanOfMonth} from '../../rules/parkTime';
 import {Lines} from '../../services/api/lines';
 import {fillDisk} from '../support/sqliteFaults';
 import {type Answer, NO_SIGNAL} from '../support/transport';
@@ -87,6 +87,24 @@ describe('10. a download keeps the parts that arrived', () => {
     await phone.sync();
     expect(phone.requests[1].url).toContain(`&to=${toIso(all[1500].time)}`);
     expect(await phone.entries()).toEqual(all);
+  });
+
+  test('and the days after a cut first download count as not held', async () => {
+    const all = await seedUntil(NOON);
+    const phone = await t.world.phone({synced: false});
+    phone.intercept(
+      '/sync',
+      changeLines(([a, b]) => [a, b, ''], NO_SIGNAL),
+    );
+    await phone.sync();
+    const {reader} = phone.app;
+    expect(await reader.coverage(spanOfDay('2026-07-15'))).toBe('whole');
+    t.world.clock.time += 90 * DAY;
+    expect(await reader.coverage(spanOfDay('2026-07-16'))).toBe('none');
+
+    await seedUntil(NOON + 20 * DAY);
+    await phone.sync();
+    expect(await phone.entries()).toEqual(all.slice(-1000));
   });
 
   test('when the disk fills, and says that it is the storage', async () => {

@@ -58,6 +58,18 @@ export async function readAccountIds(sql: Sql): Promise<string[]> {
   return ((await readFact(sql, 'accounts')) ?? []).map(({id}) => id);
 }
 
+/** When the held time was last up to date. After a first download that was cut, only the cursor tells. */
+export async function readUpToDateAt(
+  sql: Sql,
+): Promise<Facts['lastSync'] | null> {
+  const lastSync = await readFact(sql, 'lastSync');
+  if (lastSync) {
+    return lastSync;
+  }
+  const position = await readFact(sql, 'position');
+  return position && {phoneTime: position.cursor, serverTime: position.cursor};
+}
+
 export async function cutFromFact(
   sql: Sql,
   name: 'staleSpans' | 'purgeSpans',

@@ -17,7 +17,7 @@ import {
   mirroredIn,
   mirroredLatest,
 } from '../database/entryQueries';
-import {readFact} from '../database/facts';
+import {readUpToDateAt} from '../database/facts';
 import {readGeysers} from '../database/geysers';
 import {Holdings} from '../database/holdings';
 import {readParkPredictions} from '../database/parkPredictions';
@@ -75,7 +75,7 @@ export function createReader(
   const overlayOf = untilNextChange(sql => readOverlay(sql, session.user));
   const heldOf = untilNextChange(async sql => ({
     holdings: await Holdings.read(sql),
-    lastSync: (await readFact(sql, 'lastSync'))?.serverTime ?? FOREVER,
+    lastSync: (await readUpToDateAt(sql))?.serverTime ?? FOREVER,
   }));
 
   const withOverlay = <Result>(

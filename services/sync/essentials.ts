@@ -15,7 +15,7 @@ import {
 import {startOfDaysAgo} from '../../rules/parkTime';
 import {gapsIn, joinSpans} from '../../rules/spans';
 import type {Changes} from '../changes';
-import {readFact} from '../database/facts';
+import {readFact, readUpToDateAt} from '../database/facts';
 import {readGeyserIds} from '../database/geysers';
 import {Holdings} from '../database/holdings';
 import type {Sql} from '../database/sql';
@@ -31,7 +31,7 @@ export async function closeLongAbsence(
   {db, link}: SyncContext,
   now: Instant,
 ): Promise<void> {
-  const lastSync = await db.read(sql => readFact(sql, 'lastSync'));
+  const lastSync = await db.read(readUpToDateAt);
   if (!lastSync || now - lastSync.phoneTime <= (RECENT_DAYS + 1) * DAY) {
     return;
   }
