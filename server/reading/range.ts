@@ -93,7 +93,8 @@ export async function* readRangeParts(
 ): AsyncGenerator<RangeRows> {
   let {to, limit: room} = request;
   for (let left = parts; left > 0 && room > 0; left--) {
-    const limit = Math.ceil(room / left);
+    // The first is a third smaller than the others, so that the phone can begin sooner.
+    const limit = Math.ceil(room / (left === parts ? 1.5 * left - 0.5 : left));
     const part = await readRangeRows(reading, {...request, to, limit});
     yield part;
     to = part.coveredFrom;

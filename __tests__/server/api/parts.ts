@@ -84,12 +84,12 @@ export function partTests(site: Site) {
     expect(parts[0].geysers).toHaveLength(STARTER_CATALOGUE.length);
     expect(parts).toMatchObject([
       {entries: [], predictions: whole.predictions, cursor: whole.cursor},
-      {entries: whole.entries.slice(5), geysers: []},
-      {entries: whole.entries.slice(0, 5), geysers: []},
+      {entries: whole.entries.slice(6), geysers: []},
+      {entries: whole.entries.slice(0, 6), geysers: []},
     ]);
     expect(parts.map(part => [part.coveredFrom, part.slow])).toEqual([
       [undefined, undefined],
-      [toIso(NOW - 7 * HOUR), undefined],
+      [toIso(NOW - 6 * HOUR), undefined],
       [whole.coveredFrom, whole.slow],
     ]);
   });
