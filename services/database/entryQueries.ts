@@ -53,10 +53,15 @@ async function selectEntries(
 
 // These read the mirror alone, in no promised order. `services/log` lays the outbox over it and sorts.
 
-export const mirroredIn = (sql: Sql, span: Span): Promise<ShownEntry[]> =>
+export const mirroredIn = (
+  sql: Sql,
+  span: Span,
+  geyserId?: string,
+): Promise<ShownEntry[]> =>
   selectEntries(
     sql,
-    `${BY_GEYSER} WHERE e.time >= ? AND e.time < ?`,
+    `${BY_GEYSER} WHERE ifnull(g.id = ?, true) AND e.time >= ? AND e.time < ?`,
+    geyserId ?? null,
     ...secondsOf(span),
   );
 

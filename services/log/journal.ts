@@ -120,14 +120,13 @@ export function createJournal(parts: ActionParts, reader: Reader): Journal {
       }),
 
     async findDuplicate({geyserId, kind, time}, ownId) {
-      const near = await reader.entriesIn({
+      const near = {
         from: wholeSecond(time) - LIMITS.duplicateWithin,
         to: wholeSecond(time) + LIMITS.duplicateWithin + SECOND,
-      });
-      const duplicate = near.find(
+      };
+      const duplicate = (await reader.entriesIn(near, geyserId)).find(
         entry =>
           entry.id !== ownId &&
-          entry.geyserId === geyserId &&
           entry.kind === kind &&
           entry.authorId === session.user?.id,
       );

@@ -30,7 +30,7 @@ export interface Reader {
   /** Alphabetical. */
   geysers(): Promise<Geyser[]>;
   /** Oldest first. */
-  entriesIn(span: Span): Promise<ShownEntry[]>;
+  entriesIn(span: Span, geyserId?: string): Promise<ShownEntry[]>;
   entry(id: string): Promise<EntryDetail | null>;
   /** Newest first, hidden and failed ones included. */
   latestEntries(query: {
@@ -100,10 +100,14 @@ export function createReader(
         ]),
       ]),
 
-    entriesIn: span =>
+    entriesIn: (span, geyserId) =>
       withOverlay(async (sql, overlay) =>
-        layOver(await mirroredIn(sql, span), overlay, entry =>
-          contains(span, entry.time),
+        layOver(
+          await mirroredIn(sql, span, geyserId),
+          overlay,
+          entry =>
+            contains(span, entry.time) &&
+            (!geyserId || entry.geyserId === geyserId),
         ),
       ),
 
