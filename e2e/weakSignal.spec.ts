@@ -58,11 +58,18 @@ test('today shows while the first download is still arriving, and a cut keeps it
   const days = page.getByTestId('summary-old-faithful');
   await expect(days.first()).toContainText('12:00');
 
+  server.standIn.set({offline: true});
   relay.cut();
   await device.restart();
   await expect(days.first()).toContainText('12:00');
-  await expect
-    .poll(() => relay.asked.find(path => path.startsWith('/entries')))
-    .toContain('&to=2023-06-13T17:32:00');
+  const notice = device.text(/^The download did not finish/);
+  await expect(notice).toBeVisible();
+
+  server.standIn.reset();
+  await device.button('Sync now').click();
+  await expect(notice).toBeHidden();
+  expect(relay.asked.find(path => path.startsWith('/entries'))).toContain(
+    '&to=2023-06-13T17:32:00',
+  );
   relay.close();
 });

@@ -65,6 +65,7 @@ export async function createCore(ports: Ports): Promise<CoreServices> {
     running: false,
     progress: null,
     lastSyncAt: null,
+    hasDownloaded: false,
     trouble: null,
     clockSkew: 0,
     site: {demo: false, credits: []},

@@ -22,21 +22,26 @@ function syncTimeWords(syncedAt: Instant, today: ParkDay): string {
 
 /** Says how old the data is, while it cannot be synced. */
 export function SyncNotice({today}: {today: ParkDay}): ReactElement | null {
-  const {obstacle, lastSyncAt} = useStore(
+  const {obstacle, lastSyncAt, hasDownloaded} = useStore(
     useServices().sync.status,
     useShallow(status => ({
       obstacle: status.online ? status.trouble : ('offline' as const),
       lastSyncAt: status.lastSyncAt,
+      hasDownloaded: status.hasDownloaded,
     })),
   );
-  return obstacle && lastSyncAt !== null ? (
+  return obstacle && hasDownloaded ? (
     <Banner
       flush
       kind="warning"
       icon={obstacle === 'offline' ? 'cloud-off-outline' : undefined}
-      text={t(`activity.notices.${obstacle}`, {
-        time: syncTimeWords(lastSyncAt, today),
-      })}
+      text={
+        lastSyncAt === null
+          ? t('activity.notices.unfinished')
+          : t(`activity.notices.${obstacle}`, {
+              time: syncTimeWords(lastSyncAt, today),
+            })
+      }
     />
   ) : null;
 }

@@ -5,6 +5,7 @@ import {sizes, space, themedStyles, useTheme} from '../../stylesheets';
 import {Button} from './Button';
 import {Icon, type IconName} from './Icon';
 import {Text, type Tone} from './Text';
+import {useIsTextLarge} from './useIsTextLarge';
 
 const LOOKS = {
   info: {icon: 'information-outline', tone: 'text', ground: 'panel'},
@@ -36,6 +37,7 @@ export function Banner({
 }: BannerProps): ReactElement {
   const styles = useStyles();
   const {colors} = useTheme();
+  const isTextLarge = useIsTextLarge();
   const look = LOOKS[kind];
   return (
     <View
@@ -49,15 +51,26 @@ export function Banner({
       <Text variant="detail" tone={look.tone} style={styles.text}>
         {text}
       </Text>
-      {action && <Button kind="plain" style={styles.action} {...action} />}
+      {action && (
+        <View style={isTextLarge ? styles.actionBelow : styles.actionBeside}>
+          <Button kind="plain" style={styles.action} {...action} />
+        </View>
+      )}
     </View>
   );
 }
 
 const useStyles = themedStyles(() => ({
-  banner: {flexDirection: 'row', alignItems: 'center', gap: space.sm},
+  banner: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.sm,
+  },
   flush: {paddingHorizontal: space.edge},
   rounded: {paddingHorizontal: space.md, borderRadius: sizes.radius},
   text: {flex: 1, paddingVertical: space.sm},
-  action: {marginRight: -space.md, maxWidth: '45%'},
+  action: {marginRight: -space.md},
+  actionBeside: {maxWidth: '45%'},
+  actionBelow: {width: '100%', alignItems: 'flex-end'},
 }));

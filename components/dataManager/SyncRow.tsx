@@ -53,6 +53,6 @@ export function SyncRow(): ReactElement {
 const styles = StyleSheet.create({
   row: {flexWrap: 'wrap', rowGap: space.xs},
   fill: {flex: 1},
-  button: {maxWidth: '50%'},
+  button: {maxWidth: '60%'},
   line: {width: '100%'},
 });

@@ -17,6 +17,10 @@ import {Chart, type Measure} from './Chart';
 const RANGES = [7, 30, 90];
 const FIGURES = ['least', 'median', 'most'] as const;
 
+/** So that no line ends between "35" and "min". */
+const withUnitsKept = (text: string): string =>
+  text.replace(/(\d) /g, '$1\u00a0');
+
 interface ChartSectionProps {
   history: RangeHistory;
   measure: Measure;
@@ -38,7 +42,7 @@ function ChartSection({history, measure}: ChartSectionProps): ReactElement {
                 {t(`geysers.history.${figure}`)}
               </Text>
               <Text variant="rowTitle" centred>
-                {lengthWords(figures[figure])}
+                {withUnitsKept(lengthWords(figures[figure]))}
               </Text>
             </View>
           ))}

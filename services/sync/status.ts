@@ -14,6 +14,8 @@ export interface SyncStatus {
   progress: {step: SyncStep; fraction: number} | null;
   /** When the last complete pull ended, by the phone's clock. */
   lastSyncAt: Instant | null;
+  /** Whether any time is held, as it is after a first download that was cut. */
+  hasDownloaded: boolean;
   /** Why the last sync fell short. */
   trouble: SyncTrouble | null;
   /** The phone's clock less the server's, or 0 when they are within 2 minutes. */

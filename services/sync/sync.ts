@@ -3,6 +3,7 @@ import type {StoreApi} from 'zustand/vanilla';
 import {MINUTE, SECOND} from '../../models/time';
 import type {Changes} from '../changes';
 import {readFact} from '../database/facts';
+import {Holdings} from '../database/holdings';
 import type {Ports} from '../ports';
 import type {SyncContext} from './context';
 import {syncRound, troubleOf} from './round';
@@ -87,8 +88,12 @@ export class Sync {
       lastSync: await readFact(sql, 'lastSync'),
       site: await readFact(sql, 'site'),
     }));
+    const hasDownloaded =
+      lastSync !== null ||
+      (await this.context.db.read(Holdings.read)).of().length > 0;
     this.status.setState(state => ({
       lastSyncAt: lastSync?.phoneTime ?? null,
+      hasDownloaded,
       site: site ?? state.site,
     }));
   }

@@ -34,8 +34,8 @@ export const activity = {
   downloadDay: 'Download this day',
   firstRun: {
     title: 'Connect to download',
-    text: 'No activity is stored on this phone yet. Connect to the internet and download the last 7 days.',
-    short: 'Only your own entries so far. Connect to download the rest.',
+    text: 'The last 7 days are not on this phone yet.',
+    short: 'Only part of this day so far. Connect to download the rest.',
     action: 'Download now',
   },
   notices: {
@@ -43,6 +43,7 @@ export const activity = {
     unreachable: 'Cannot reach the server – showing data synced at {{time}}',
     server: 'The server has a problem – showing data synced at {{time}}',
     storage: 'Out of storage – showing data synced at {{time}}',
+    unfinished: 'The download did not finish – showing what arrived',
     timeOnDay: '{{clock}} on {{day}}',
     inParkTime: '{{time}} park time',
     clockAhead:
