@@ -16,12 +16,14 @@ let app: FastifyInstance;
 let logged: string[];
 afterEach(() => app.close());
 
-async function serve(source: PartSource<string>) {
+async function serve(source: PartSource<{text: string}>) {
   logged = [];
   const backend = {log: line => void logged.push(line)} as Backend;
   app = fastify({forceCloseConnections: true});
   await app.register(compress, COMPRESSION);
-  app.get('/', (_, reply) => answerInLines(backend, reply, source, String));
+  app.get('/', (_, reply) =>
+    answerInLines(backend, reply, source, ({text}) => text),
+  );
   return app.listen({port: 0, host: '127.0.0.1'});
 }
 
@@ -36,9 +38,9 @@ test.each(['gzip', 'br'])(
   async encoding => {
     const gate = createGate();
     const url = await serve(async onPart => {
-      await onPart('the first line');
+      await onPart({text: 'the first line'});
       await gate.opened;
-      await onPart('the second line');
+      await onPart({text: 'the second line'});
     });
     const {data, request} = await axios.get(url, {
       responseType: 'stream',
@@ -61,7 +63,7 @@ test.each(['pause', 'destroy'] as const)(
     let sent = 0;
     const url = await serve(async onPart => {
       for (; sent < 16; sent++) {
-        await onPart(randomBytes(1_000_000).toString('base64'));
+        await onPart({text: randomBytes(1_000_000).toString('base64')});
       }
       gate.open();
     });
@@ -80,7 +82,7 @@ test('a fault before the first line is an ordinary error', async () => {
 
 test('a later fault is logged, and cuts the connection', async () => {
   const url = await serve(async onPart => {
-    await onPart('the first line');
+    await onPart({text: 'the first line'});
     throw new Error('No database');
   });
   await expect(axios.get(url)).rejects.toMatchObject({code: 'ECONNRESET'});

@@ -78,6 +78,21 @@ describe('10. a download keeps the parts that arrived', () => {
     expect(await phone.entries()).toEqual(all);
   });
 
+  test('when a line is lost, and holds no time beyond it', async () => {
+    await t.world.server.seedEntries(
+      Array.from({length: 2500}, (_, index) => ({
+        time: MARCH.from + index * MINUTE,
+      })),
+    );
+    t.phone.intercept(
+      '/entries',
+      changeLines(([a, , c]) => [a, c]),
+    );
+    await t.phone.app.downloads.download(MARCH);
+    expect(await t.phone.app.reader.coverage(MARCH)).toBe('partial');
+    expect(await t.phone.entries()).toHaveLength(FIRST_PART);
+  });
+
   test('when it ends between two lines, and then asks for the rest', async () => {
     const all = await seedUntil(NOON);
     const phone = await t.world.phone({synced: false});

@@ -17,24 +17,23 @@ export async function answerInLines<Part>(
   backend: Backend,
   reply: FastifyReply,
   read: PartSource<Part>,
-  encode: (part: Part) => string,
+  encode: (part: Part & {part: number}) => string,
 ): Promise<FastifyReply> {
   const body = new PassThrough();
-  let hasBegun = false;
+  let sent = 0;
   try {
     // In these turns, earlier lines go to another thread to be compressed, and from there to the client.
     await read(async part => {
       await nextTurn();
-      body.write(`${encode(part)}\n`);
-      if (!hasBegun) {
-        hasBegun = true;
+      body.write(`${encode({...part, part: sent})}\n`);
+      if (sent++ === 0) {
         reply.type(`${LINES_TYPE}; charset=utf-8`).send(body);
       }
       await nextTurn();
     });
     body.end();
   } catch (fault) {
-    if (!hasBegun) {
+    if (sent === 0) {
       throw fault;
     }
     // The status has gone out, so only a cut can tell the client.

@@ -1,6 +1,7 @@
 import {z} from 'zod';
 
 import {geyserIdSchema} from '../../models/ids';
+import {partNumberSchema} from '../../models/pageParts';
 import {
   heldSchema,
   rangePositionSchema,
@@ -96,8 +97,14 @@ const rangeQuerySchema = z
     error: 'It cannot go with "latest"',
   });
 
-const syncAnswer = pageAnswer(syncPositionSchema.shape);
-const rangeAnswer = pageAnswer(rangePositionSchema.shape);
+const syncAnswer = pageAnswer({
+  ...syncPositionSchema.shape,
+  part: partNumberSchema,
+});
+const rangeAnswer = pageAnswer({
+  ...rangePositionSchema.shape,
+  part: partNumberSchema,
+});
 
 export function addDownloadRoutes(api: Api, backend: Backend): void {
   const {store, pageSize} = backend;

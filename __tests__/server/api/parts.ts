@@ -30,7 +30,8 @@ export function partTests(site: Site) {
       ),
     );
     expect(parts).toMatchObject(
-      [2, 4, 5].map(hours => ({
+      [2, 4, 5].map((hours, part) => ({
+        part,
         coveredFrom: toIso(NOW - hours * HOUR),
         hasMore: true,
         asOf: parts[0].asOf,
@@ -43,7 +44,7 @@ export function partTests(site: Site) {
     const {id} = await observer.log({text: 'Two\nlines'});
     await observer.comment(id, 'And\r\nmore');
     expect(await linesOf('/entries', {...ALWAYS, parts: 4})).toEqual([
-      await site.visitor.range(ALWAYS),
+      {...(await site.visitor.range(ALWAYS)), part: 0},
     ]);
   });
 
