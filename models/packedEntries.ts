@@ -1,7 +1,7 @@
 import {z} from 'zod';
 
 import {type Entry, ENTRY_KINDS, ENTRY_STATUSES, ERUPTION_TYPES} from './entry';
-import {geyserIdSchema, uuidSchema} from './ids';
+import {geyserIdSchema} from './ids';
 
 const HEX_ID_LENGTH = 32;
 
@@ -12,6 +12,10 @@ const columnOf = <Value>(type: string, fits: (value: unknown) => boolean) =>
     .meta({type: 'array', items: {type}});
 const integers = columnOf<number>('integer', Number.isSafeInteger);
 const texts = columnOf<string>('string', value => typeof value === 'string');
+const isAuthor = (value: unknown): boolean =>
+  Array.isArray(value) &&
+  (value[0] === null || z.regexes.guid.test(value[0])) &&
+  typeof value[1] === 'string';
 
 const columnsShape = {
   /** Seconds after the entry before. The first counts from 1970. */
@@ -45,7 +49,7 @@ export const columnsSchema = z.object({
   /** Every id as 32 hex digits, end to end. */
   ids: z.string().regex(/^[0-9a-f]*$/),
   geyserIds: z.array(geyserIdSchema),
-  authors: z.array(z.tuple([uuidSchema.nullable(), z.string()])),
+  authors: columnOf<[id: string | null, name: string]>('array', isAuthor),
   ...columnsShape,
 });
 export type PackedEntries = z.output<typeof columnsSchema>;

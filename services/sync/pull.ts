@@ -27,8 +27,10 @@ async function admitCatalogue(
   page: PackedSyncPage,
 ): Promise<boolean> {
   const position = await admitAnswer(tx, page);
-  await writeFact(tx, 'site', page.site);
-  await writeFact(tx, 'position', {...position, hasCatalogue: true});
+  if (!position.hasCatalogue) {
+    await writeFact(tx, 'site', page.site);
+    await writeFact(tx, 'position', {...position, hasCatalogue: true});
+  }
   return position.cursor < page.cursor;
 }
 
