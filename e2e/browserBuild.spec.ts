@@ -64,6 +64,13 @@ upgradable(
   async ({device, page, serverOptions}) => {
     await device.onboard();
     await device.goOffline();
+    const devTools = await device.context.newCDPSession(page);
+    let oldWorker = '';
+    devTools.on('ServiceWorker.workerVersionUpdated', ({versions}) => {
+      oldWorker ||= versions[0]?.versionId;
+    });
+    await devTools.send('ServiceWorker.enable');
+    await expect.poll(() => oldWorker).toBeTruthy();
 
     const file = (name: string) => path.join(serverOptions.webDir!, name);
     appendFileSync(file('index.html'), '<meta name="build" content="next">');
@@ -75,16 +82,21 @@ upgradable(
 
     await device.goOnline();
     await device.restart();
-    // The browser chooses when the new worker takes over, which then drops the old copy.
     const storedPages = () =>
       page.evaluate(async () => {
         const cache = await caches.open((await caches.keys())[0]);
         const copies = await cache.keys('/index.html', {ignoreSearch: true});
         return copies.map(({url}) => url);
       });
-    await expect
-      .poll(storedPages, {timeout: 60_000})
-      .toEqual([expect.stringMatching(/=next$/)]);
+    const nextPage = expect.stringMatching(/=next$/);
+    await expect.poll(storedPages, {timeout: 60_000}).toContainEqual(nextPage);
+    // The new worker takes over, and drops the old copy, once the old one stops. Chromium stops an
+    // idle worker by itself only when no debugger is attached.
+    await expect(async () => {
+      await devTools.send('ServiceWorker.stopWorker', {versionId: oldWorker});
+      expect(await storedPages()).toEqual([nextPage]);
+    }).toPass({timeout: 15_000});
+    await devTools.detach();
 
     await device.goOffline();
     await device.restart();
