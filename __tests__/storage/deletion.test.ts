@@ -82,6 +82,41 @@ test('months and overhead add up to the file, and deleting three quarters shrink
   expect(Math.abs(promised / freedBytes - 1)).toBeLessThan(0.15);
 });
 
+test.each([1, 3, 6])(
+  'deleting %d of 12 months frees what they are said to take',
+  async count => {
+    await seedYear(20_000);
+    const {phone} = await phoneWithYearOnDisk();
+    const {months} = await phone.app.storage.usage();
+    const promised = months
+      .slice(-count)
+      .reduce((sum, {sizeBytes}) => sum + sizeBytes, 0);
+
+    const {freedBytes} = await phone.app.storage.deleteMonths(
+      YEAR.slice(-count),
+    );
+    expect(freedBytes / promised).toBeGreaterThan(0.9);
+    expect(phone.device.driver.raw.pragma('integrity_check')).toEqual([
+      {integrity_check: 'ok'},
+    ]);
+  },
+);
+
+test('a deletion succeeds without room to repack the index', async () => {
+  await seedYear(60);
+  await t.phone.app.downloads.download(YEAR_SPAN);
+  let refusals = 0;
+  t.phone.device.driver.before = sql => {
+    if (sql.startsWith('REINDEX')) {
+      refusals++;
+      throw new Error('database or disk is full');
+    }
+  };
+  const {deleted} = await t.phone.app.storage.deleteMonths(YEAR.slice(3));
+  expect([deleted, refusals]).toEqual([YEAR.slice(3), 1]);
+  expect(await monthsOn(t.phone)).toEqual(YEAR.slice(0, 3));
+});
+
 test('deleting works offline and stays local, and downloading again restores the same rows', async () => {
   const [{id, time}] = await seedYear(200);
   const month = parkMonthOf(time);

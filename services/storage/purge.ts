@@ -9,6 +9,8 @@ import {Refusal} from '../refusal';
 
 const LONGEST_SLICE = 32 * DAY;
 const MOST_PAGES_AT_ONCE = 2048;
+/** Indexing this many rows takes about as long as deleting one. */
+const ROWS_INDEXED_PER_DELETED = 16;
 
 export async function emptyJournal(sql: Sql): Promise<void> {
   await sql.all('PRAGMA wal_checkpoint(TRUNCATE)');
@@ -51,11 +53,10 @@ async function purgeStep(tx: Transaction, share: number): Promise<boolean> {
 }
 
 /**
- * Removes the rows of months that are recorded as deleted, and shrinks the file.
  * Deleting needs journal space first, so on a nearly full disk it takes ever smaller steps,
  * each of which makes room for the next.
  */
-export async function purge(sql: Sql, transact: Transact): Promise<void> {
+async function purgeInSteps(sql: Sql, transact: Transact): Promise<void> {
   let share = 1;
   for (let hasMore = true; hasMore; await emptyJournal(sql)) {
     try {
@@ -67,5 +68,32 @@ export async function purge(sql: Sql, transact: Transact): Promise<void> {
       }
       share /= 4;
     }
+  }
+}
+
+/** Ids are random, so a deletion thins every page of their index and empties none. */
+async function repackIdIndex(sql: Sql, transact: Transact): Promise<void> {
+  try {
+    await transact(tx => tx.exec('REINDEX sqlite_autoindex_entries_1'));
+  } catch (error) {
+    // The months are gone either way, and later downloads fill the gaps.
+    if (!isDiskFull(error)) {
+      throw error;
+    }
+  }
+  await emptyJournal(sql);
+  await purgeInSteps(sql, transact);
+}
+
+const countEntries = async (sql: Sql): Promise<number> =>
+  (await sql.value<number>('SELECT count(*) FROM entries')) ?? 0;
+
+/** Removes the rows of months that are recorded as deleted, and shrinks the file. */
+export async function purge(sql: Sql, transact: Transact): Promise<void> {
+  const before = await countEntries(sql);
+  await purgeInSteps(sql, transact);
+  const left = await countEntries(sql);
+  if ((before - left) * ROWS_INDEXED_PER_DELETED > left) {
+    await repackIdIndex(sql, transact);
   }
 }
