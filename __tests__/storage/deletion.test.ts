@@ -47,6 +47,8 @@ const monthsOn = async (phone: Phone) =>
   [
     ...new Set((await phone.entries()).map(({time}) => parkMonthOf(time))),
   ].reverse();
+const sizeOf = (months: {sizeBytes: number}[]) =>
+  months.reduce((sum, {sizeBytes}) => sum + sizeBytes, 0);
 const rowsIn = ({device}: Phone, table: string) =>
   device.driver.raw.prepare(`SELECT count(*) FROM ${table}`).pluck().get();
 
@@ -63,9 +65,7 @@ test('months and overhead add up to the file, and deleting three quarters shrink
   const {phone, bytesOnDisk} = await phoneWithYearOnDisk();
   const {totalBytes, overheadBytes, months} = await phone.app.storage.usage();
   expect(totalBytes).toBe(bytesOnDisk());
-  expect(
-    months.reduce((sum, {sizeBytes}) => sum + sizeBytes, overheadBytes),
-  ).toBe(totalBytes);
+  expect(overheadBytes + sizeOf(months)).toBe(totalBytes);
   expect(months.reduce((sum, {entryCount}) => sum + entryCount, 0)).toBe(
     20_000,
   );
@@ -76,9 +76,7 @@ test('months and overhead add up to the file, and deleting three quarters shrink
   const {freedBytes} = await phone.app.storage.deleteMonths(YEAR.slice(3));
   expect(freedBytes).toBe(totalBytes - bytesOnDisk());
   expect(freedBytes / totalBytes).toBeGreaterThanOrEqual(0.6);
-  const promised = months
-    .slice(3)
-    .reduce((sum, {sizeBytes}) => sum + sizeBytes, 0);
+  const promised = sizeOf(months.slice(3));
   expect(Math.abs(promised / freedBytes - 1)).toBeLessThan(0.15);
 });
 
@@ -88,9 +86,7 @@ test.each([1, 3, 6])(
     await seedYear(20_000);
     const {phone} = await phoneWithYearOnDisk();
     const {months} = await phone.app.storage.usage();
-    const promised = months
-      .slice(-count)
-      .reduce((sum, {sizeBytes}) => sum + sizeBytes, 0);
+    const promised = sizeOf(months.slice(-count));
 
     const {freedBytes} = await phone.app.storage.deleteMonths(
       YEAR.slice(-count),
