@@ -90,7 +90,7 @@ test('today rolls over at the park’s midnight, also offline', async ({
 }) => {
   await server.seedEntries([{time: START_TIME - HOUR}]);
   await device.onboard();
-  await device.goOffline();
+  await device.settleOffline();
   await clock.advance(12 * HOUR + MINUTE);
 
   await expect(device.button(/^Today, Fri, Jun 16/)).toBeVisible();

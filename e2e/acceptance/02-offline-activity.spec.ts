@@ -13,7 +13,7 @@ test('check 2: offline after the download, today’s entries appear with the "sy
     {geyserId: 'daisy', time: START_TIME - 6 * DAY},
   ]);
   await device.onboard();
-  await device.goOffline();
+  await device.settleOffline();
   await clock.advance(30 * MINUTE);
   await device.restart();
 

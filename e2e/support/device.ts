@@ -52,6 +52,15 @@ export class Device {
     await this.context.setOffline(true);
   }
 
+  /** Offline, with no sync still running: one that ends after a jump of the clock takes the later time. */
+  async settleOffline() {
+    await this.goOffline();
+    await this.restart();
+    await expect(this.text(/^Offline – /)).toBeVisible();
+    // An icon is empty until its font has loaded, and a jump would time that out.
+    await expect(this.button('Menu')).toHaveText(/\S/);
+  }
+
   async goOnline() {
     await this.context.setOffline(false);
   }
